@@ -1,0 +1,3 @@
+import settings from "@machiayumi/city/city.json" with { type: "json" };
+
+export const city = settings;

@@ -46,3 +46,9 @@ export function nearestFirst<Place extends LatLng>(places: readonly Place[], fro
     .map((place) => ({ place, distanceM: haversineM(from, place) }))
     .sort((a, b) => a.distanceM - b.distanceM);
 }
+
+const WALKING_METRES_PER_MINUTE = 4000 / 60;
+
+export function walkingMinutes(lengthM: number): number {
+  return Math.max(1, Math.round(lengthM / WALKING_METRES_PER_MINUTE));
+}

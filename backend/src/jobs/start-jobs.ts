@@ -1,0 +1,22 @@
+import type { FastifyBaseLogger } from "fastify";
+import { PgBoss } from "pg-boss";
+import type { ServerParts } from "../parts.ts";
+import { forgetDeletedWalkers } from "../walkers/enrolment.ts";
+import { type Job, recurringJob } from "./job.ts";
+
+const HOURLY = "0 * * * *";
+const STOP_TIMEOUT_MS = 10_000;
+const POOL_SIZE = 3;
+
+const JOBS: Job[] = [
+  recurringJob("forget-deleted-walkers", HOURLY, ({ database, clock }) => forgetDeletedWalkers(database, clock.now())),
+];
+
+/** Starts the background work, and returns the function that stops it. */
+export async function startJobs(parts: ServerParts, log: FastifyBaseLogger, jobs = JOBS) {
+  const boss = new PgBoss({ connectionString: parts.settings.databaseUrl, max: POOL_SIZE });
+  boss.on("error", (error) => log.error({ err: error }, "The job queue failed"));
+  await boss.start();
+  for (const job of jobs) await job(boss, parts, log);
+  return () => boss.stop({ timeout: STOP_TIMEOUT_MS });
+}

@@ -1,0 +1,50 @@
+import { DAY_MS } from "@machiayumi/contract";
+import { beforeAll, beforeEach, expect, it } from "vitest";
+import { createThrowAwayDatabase } from "../databases.ts";
+import { buildDevServer } from "../dev-server.ts";
+
+const origin = "http://localhost:8081";
+let database, server, parts;
+
+beforeAll(async () => {
+  database = await createThrowAwayDatabase();
+  return database.drop;
+});
+
+beforeEach(async () => {
+  ({ server, parts } = await buildDevServer(database.url));
+  return () => server.close();
+});
+
+it("moves the server's clock", async () => {
+  const tomorrow = Date.now() + DAY_MS;
+
+  await server.inject({ method: "PUT", url: "/dev/clock", body: { offsetMs: DAY_MS } });
+
+  expect(parts.clock.now()).toBeGreaterThanOrEqual(tomorrow);
+});
+
+it("tells a reloaded preview how far the clock was moved", async () => {
+  await server.inject({ method: "PUT", url: "/dev/clock", body: { offsetMs: DAY_MS } });
+
+  expect((await server.inject("/dev/clock")).json()).toEqual({ offsetMs: DAY_MS });
+});
+
+it("lets the preview's origin send a bearer with a DELETE", async () => {
+  const reply = await server.inject({
+    method: "OPTIONS",
+    url: "/device/1",
+    headers: { origin, "access-control-request-method": "DELETE", "access-control-request-headers": "authorization" },
+  });
+
+  expect(reply.headers).toMatchObject({
+    "access-control-allow-methods": expect.stringContaining("DELETE"),
+    "access-control-allow-headers": "authorization",
+  });
+});
+
+it.each(["/content", "/images/missing.jpg"])("lets the preview read the refusal of %s", async (url) => {
+  const reply = await server.inject({ url, headers: { origin } });
+
+  expect(reply.headers["access-control-allow-origin"]).toBe("*");
+});

@@ -1,0 +1,40 @@
+import cors from "@fastify/cors";
+import { openDatabase } from "@machiayumi/backend/database/open-database";
+import type { ServerParts } from "@machiayumi/backend/parts";
+import { buildServer } from "@machiayumi/backend/server";
+import { readSettings } from "@machiayumi/backend/settings";
+import { DAY_MS } from "@machiayumi/contract";
+import { z } from "zod";
+
+const MAX_OFFSET_MS = 100 * 365 * DAY_MS;
+const clockSchema = z.object({ offsetMs: z.int().min(-MAX_OFFSET_MS).max(MAX_OFFSET_MS) });
+
+/**
+ * The production server on a migrated database, plus what the preview needs: calls from its own origin, and
+ * /dev/clock to move the server's time with its own. It is not listening yet, and closing it closes the database.
+ */
+export async function buildDevServer(databaseUrl: string) {
+  let offsetMs = 0;
+  const parts: ServerParts = {
+    settings: readSettings({ ...process.env, DATABASE_URL: databaseUrl }),
+    database: await openDatabase(databaseUrl),
+    clock: { now: () => Date.now() + offsetMs },
+    log: { level: "warn", stream: process.stdout },
+  };
+
+  const server = await buildServer(parts);
+  server.addHook("onClose", () => parts.database.destroy());
+  await server.register(cors, { methods: ["GET", "PUT", "POST", "DELETE"], exposedHeaders: ["retry-after"] });
+
+  server.get("/dev/clock", { schema: { hide: true } }, () => ({ offsetMs }));
+  server.put<{ Body: z.infer<typeof clockSchema> }>(
+    "/dev/clock",
+    { schema: { hide: true, body: clockSchema } },
+    (request) => {
+      offsetMs = request.body.offsetMs;
+      return { offsetMs };
+    },
+  );
+
+  return { server, parts };
+}

@@ -1,0 +1,57 @@
+import { addDays, cityDateOf, type ContentItems, type ContentKind, ENTRY_GRACE_DAYS } from "@machiayumi/contract";
+import { imageOf, spotIdsOf } from "@machiayumi/contract/admin/content";
+import { sql } from "kysely";
+import { adminProblem } from "../admin/problem.ts";
+import { findManyContent, selectContent, type StoredContent } from "../content/queries.ts";
+import type { Database } from "../database/database.ts";
+import { toRecord } from "./records.ts";
+
+// Run these checks under the content lock, so that they still hold when the write commits.
+
+type Candidate = Pick<StoredContent, "item" | "status">;
+
+/** Whether walkers rely on the item's spots, now or later. A campaign shows its stamps until entry closes. */
+export function isInForce({ item, status }: Candidate, now: number): boolean {
+  const isOver = "endsAt" in item && addDays(item.endsAt, ENTRY_GRACE_DAYS) < cityDateOf(now);
+  return status === "published" && !isOver;
+}
+
+/** Pictures are never deleted, so one that exists now always will. */
+export async function checkImage(database: Database, item: ContentItems[ContentKind]): Promise<void> {
+  const path = imageOf(item);
+  if (path === undefined) return;
+  const image = await database.selectFrom("images").select("path").where("path", "=", path).executeTakeFirst();
+  if (!image) throw adminProblem("unknown_image", "The item names a picture that has not been uploaded.");
+}
+
+export async function checkSpots(database: Database, candidate: Candidate, now: number): Promise<void> {
+  const ids = spotIdsOf(candidate.item);
+  if (ids.length === 0) return;
+  const spots = await findManyContent(database, "spots", ids);
+  if (spots.length < ids.length) throw adminProblem("unknown_spot", "The item names a spot that does not exist.");
+
+  const hidden = spots.filter(({ status }) => status !== "published");
+  if (hidden.length > 0 && isInForce(candidate, now)) {
+    const causes = hidden.map(({ item }) => ({ path: `spots.${item.id}`, message: item.name }));
+    throw adminProblem("spot_not_published", "Publish the item's spots first.", causes);
+  }
+}
+
+/** Refuses when a campaign or an AR asset that `counts` names the spot. */
+export async function checkSpotIsFree(
+  database: Database,
+  spotId: string,
+  counts: (user: Candidate) => boolean,
+  now: number,
+): Promise<void> {
+  const namesSpot = sql<boolean>`(item ->> 'spotId' = ${spotId} or item -> 'requiredCheckins' ? ${spotId})`;
+  const causes = [];
+  for (const kind of ["campaigns", "arAssets"] as const) {
+    const users = await selectContent(database, kind).where(namesSpot).execute();
+    for (const user of users.filter(counts)) {
+      const { title } = await toRecord(database, user, now);
+      causes.push({ path: `${kind}.${user.item.id}`, message: title });
+    }
+  }
+  if (causes.length > 0) throw adminProblem("spot_in_use", "A campaign or an AR asset needs this spot.", causes);
+}

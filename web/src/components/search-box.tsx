@@ -1,0 +1,43 @@
+import { SEARCH_MAX_LENGTH } from "@machiayumi/contract/admin/paging";
+import { Search } from "lucide-react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { Input } from "./form/controls";
+
+const PAUSE_MS = 200;
+
+/** Searches once the typing pauses. */
+export function SearchBox({
+  label,
+  value,
+  onSearch,
+}: {
+  label: string;
+  value: string;
+  onSearch: (text: string) => void;
+}) {
+  // What has been typed and has not yet come back as `value`.
+  const [typed, setTyped] = useState<string | null>(null);
+  if (typed === value) setTyped(null);
+
+  const search = useEffectEvent(onSearch);
+  useEffect(() => {
+    if (typed === null) return;
+    const timer = setTimeout(() => search(typed), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  return (
+    <div className="relative min-w-56 grow">
+      <Search className="pointer-events-none absolute inset-y-0 left-3 my-auto text-quiet" />
+      <Input
+        type="search"
+        aria-label={label}
+        placeholder={label}
+        maxLength={SEARCH_MAX_LENGTH}
+        className="pl-10"
+        value={typed ?? value}
+        onChange={({ target }) => setTyped(target.value)}
+      />
+    </div>
+  );
+}

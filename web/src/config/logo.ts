@@ -1,0 +1,1 @@
+export { default as logoUrl } from "../../../app/src/assets/brand/logo.png";

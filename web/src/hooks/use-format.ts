@@ -1,0 +1,28 @@
+import { cityDateTimeOf, type CityDate, type Language } from "@machiayumi/contract";
+import { useLanguage } from "@/lib/language";
+
+function formatsIn(locale: string) {
+  // The city's wall clock is written as if it were UTC, so the computer's own zone never moves it.
+  const dates = new Intl.DateTimeFormat(locale, { year: "numeric", month: "short", day: "numeric", timeZone: "UTC" });
+  const numbers = new Intl.NumberFormat(locale);
+  const date = (day: CityDate) => dates.format(new Date(day));
+
+  return {
+    date,
+    number: (value: number) => numbers.format(value),
+    /** An ISO instant, in city time. */
+    dateTime(instant: string) {
+      const wallClock = cityDateTimeOf(Date.parse(instant));
+      return `${date(wallClock.slice(0, 10))} ${wallClock.slice(11)}`;
+    },
+    distance(metres: number) {
+      return Math.round(metres) < 1000 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(2)} km`;
+    },
+  };
+}
+
+const FORMATS = { ja: formatsIn("ja-JP"), en: formatsIn("en-GB") } satisfies Record<Language, unknown>;
+
+export function useFormat() {
+  return FORMATS[useLanguage()];
+}

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 // One seed, so that a property fails on every machine or on none.
 fc.configureGlobal({ seed: 20270107 });

@@ -1,9 +1,8 @@
 import { type Editor, OFFICE_HEADER } from "@machiayumi/contract/admin/editors";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { resumeSession } from "../editors/sessions.ts";
-import { problem } from "../http/problem.ts";
+import { adminProblem, problem } from "../http/problem.ts";
 import type { ServerParts } from "../parts.ts";
-import { adminProblem } from "./problem.ts";
 import { sessionTokenOf } from "./session-cookie.ts";
 
 declare module "fastify" {

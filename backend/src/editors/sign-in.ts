@@ -1,8 +1,8 @@
 import type { Credentials, Editor, PasswordChange } from "@machiayumi/contract/admin/editors";
 import argon2 from "argon2";
-import { adminProblem } from "../admin/problem.ts";
 import { recordAudit } from "../audit/record.ts";
 import { type Database, inTransaction } from "../database/database.ts";
+import { adminProblem } from "../http/problem.ts";
 import { EDITOR_COLUMNS, findAccount, setPassword } from "./accounts.ts";
 import { startSession } from "./sessions.ts";
 import { chargeAttempt, refundAttempt } from "./throttle.ts";

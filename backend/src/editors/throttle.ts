@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@machiayumi/contract";
 import { sql } from "kysely";
-import { adminProblem } from "../admin/problem.ts";
 import type { Database } from "../database/database.ts";
+import { adminProblem } from "../http/problem.ts";
 
 const WINDOW_MINUTES = 15;
 const ANY = "*";

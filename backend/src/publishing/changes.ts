@@ -1,11 +1,11 @@
 import type { ContentItems, ContentKind } from "@machiayumi/contract";
 import type { AuditAction } from "@machiayumi/contract/admin/audit";
 import { type ContentChange, type ContentRecord, measureRoute } from "@machiayumi/contract/admin/content";
-import { adminProblem } from "../admin/problem.ts";
 import { type Actor, recordAudit } from "../audit/record.ts";
 import { findContent, type StoredContent } from "../content/queries.ts";
 import { deleteDraft, saveContent, withContentLock } from "../content/store.ts";
 import type { Database } from "../database/database.ts";
+import { adminProblem } from "../http/problem.ts";
 import { getRecord, isAhead, toRecord } from "./records.ts";
 import { checkImage, checkSpotIsFree, checkSpots, isInForce } from "./references.ts";
 

@@ -1,9 +1,9 @@
 import { addDays, cityDateOf, type ContentItems, type ContentKind, ENTRY_GRACE_DAYS } from "@machiayumi/contract";
 import { imageOf, spotIdsOf } from "@machiayumi/contract/admin/content";
 import { sql } from "kysely";
-import { adminProblem } from "../admin/problem.ts";
 import { findManyContent, selectContent, type StoredContent } from "../content/queries.ts";
 import type { Database } from "../database/database.ts";
+import { adminProblem } from "../http/problem.ts";
 import { toRecord } from "./records.ts";
 
 // Run these checks under the content lock, so that they still hold when the write commits.

@@ -2,6 +2,8 @@ import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { adminRoutes } from "./admin/routes.ts";
+import { contentRoutes } from "./content/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { requireBearer } from "./http/bearer.ts";
 import { BODY_LIMIT_BYTES, limitEachAddress, limitEachWalker, REQUEST_TIMEOUT_MS } from "./http/limits.ts";
@@ -11,6 +13,9 @@ import { problem } from "./http/problem.ts";
 import { sendProblem } from "./http/send-problem.ts";
 import { imageRoutes } from "./images/routes.ts";
 import type { Routes, ServerParts } from "./parts.ts";
+import { rankingRoutes } from "./ranking/routes.ts";
+import { stepRoutes } from "./steps/routes.ts";
+import { deviceRoutes } from "./walkers/routes.ts";
 
 // A smaller reply fits in a connection's first round trip as it is.
 const COMPRESS_ABOVE_BYTES = 12 * 1024;
@@ -18,6 +23,10 @@ const COMPRESS_ABOVE_BYTES = 12 * 1024;
 const walkerApi: Routes = async (server, parts) => {
   requireBearer(server);
   limitEachWalker(server, parts.settings);
+  await server.register(contentRoutes, parts);
+  await server.register(deviceRoutes, parts);
+  await server.register(stepRoutes, parts);
+  await server.register(rankingRoutes, parts);
 };
 
 /** The server without its routes: parsing, limits, headers, errors and logs. */
@@ -54,5 +63,6 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
   await server.register(healthRoutes, parts);
   await server.register(imageRoutes, parts);
   await server.register(walkerApi, parts);
+  await server.register(adminRoutes, parts);
   return server;
 }

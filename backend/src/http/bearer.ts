@@ -23,6 +23,8 @@ export function requireBearer(server: FastifyInstance): void {
       throw problem("unauthorized", "Send the device's UUID as a bearer token.");
     }
     request.walkerId = walkerIdOf(deviceId);
+    // A phone's HTTP cache would keep the reply, and the bearer with it, past "Delete my data".
+    void reply.header("cache-control", "no-store");
   });
 }
 

@@ -6,7 +6,8 @@ import { ADMIN_PROBLEM_STATUS } from "@machiayumi/contract/admin/problems";
 export class ProblemError extends Error {
   readonly body: Problem;
 
-  constructor(body: Omit<Problem, "title">) {
+  /** Any further members of `body` are sent as they are. */
+  constructor(body: Omit<Problem, "title"> & Record<string, unknown>) {
     super(body.detail);
     this.body = { title: STATUS_CODES[body.status] ?? "Error", ...body };
   }

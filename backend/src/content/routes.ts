@@ -1,0 +1,38 @@
+import { type ContentReply, contentReplySchema } from "@machiayumi/contract";
+import { z } from "zod";
+import { problemResponses } from "../http/openapi.ts";
+import type { Routes } from "../parts.ts";
+import { currentCursor, findPosition } from "./cursor.ts";
+import { noChanges, readChanges } from "./feed.ts";
+import { createFullReplyCache } from "./full-reply.ts";
+
+const querySchema = z.object({ since: z.string().optional().describe("The `cursor` of the last reply.") });
+
+export const contentRoutes: Routes = async (server, { database, clock }) => {
+  const fullReply = createFullReplyCache(database);
+
+  server.get<{ Querystring: z.infer<typeof querySchema>; Reply: ContentReply | Buffer }>(
+    "/content",
+    {
+      schema: {
+        summary: "Get the published content, or what has changed in it",
+        querystring: querySchema,
+        response: { 200: contentReplySchema, ...problemResponses },
+      },
+    },
+    async (request, reply) => {
+      const { since = "" } = request.query;
+      const now = clock.now();
+      const cursor = await currentCursor(database, now);
+      if (since === cursor) return noChanges(cursor);
+
+      const position = await findPosition(database, since);
+      if (position) return readChanges(database, position, cursor, now);
+
+      const { json, gzipped } = await fullReply(cursor, now);
+      const acceptsGzip = request.headers["accept-encoding"]?.split(/\s*,\s*/).includes("gzip");
+      void reply.type("application/json; charset=utf-8").header("vary", "accept-encoding");
+      return acceptsGzip ? reply.header("content-encoding", "gzip").send(gzipped) : json;
+    },
+  );
+};

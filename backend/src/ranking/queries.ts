@@ -1,0 +1,55 @@
+import { type CityDate, type Period, RANKING_LIST_LENGTH } from "@machiayumi/contract";
+import { sql } from "kysely";
+import type { Database } from "../database/database.ts";
+import type { Board, Contender } from "./standings.ts";
+
+/** The rows with each walker's `steps` in a period, ending in a WHERE clause that can be added to. */
+function totalsOf(period: Period, from: CityDate) {
+  return period === "day"
+    ? sql`daily_steps where date = ${from} and steps > 0`
+    : sql`period_totals where period = ${period} and starts_on = ${from} and steps > 0`;
+}
+
+/** The walker's total at this moment. Undefined when they take no rank. */
+export async function findContender(database: Database, walkerId: string, period: Period, from: CityDate) {
+  const { rows } = await sql<{ steps: number; nickname: string | null }>`
+    select steps, (select nickname from walkers where id = walker_id and is_ranked)
+    from ${totalsOf(period, from)} and walker_id = ${walkerId}
+  `.execute(database);
+  const [row] = rows;
+  return row?.nickname ? { walkerId, nickname: row.nickname, steps: row.steps } : undefined;
+}
+
+function unpackScores(packed: Buffer): Int32Array {
+  const size = Int32Array.BYTES_PER_ELEMENT;
+  return new Int32Array(packed.length / size).map((_, index) => packed.readInt32BE(index * size));
+}
+
+export function readBoard(database: Database, period: Period, from: CityDate): Promise<Board> {
+  const rankedTotals = sql`
+    ${totalsOf(period, from)} and not exists (select from walkers where id = walker_id and not is_ranked)
+  `;
+  // One spare keeps the list full when the caller drops out of it.
+  const leaderCount = RANKING_LIST_LENGTH + 1;
+
+  return database
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute(async (snapshot) => {
+      // As one binary value, since a million rows would each become an object.
+      const all = await sql<{ packed: Buffer | null }>`
+        select string_agg(int4send(steps), '') as packed from ${rankedTotals}
+      `.execute(snapshot);
+      const scores = unpackScores(all.rows[0]?.packed ?? Buffer.alloc(0))
+        .sort()
+        .reverse();
+
+      const leaders = await sql<Contender>`
+        select walker_id, steps, (select nickname from walkers where id = walker_id)
+        from ${rankedTotals} and steps >= ${scores[leaderCount - 1] ?? 0}
+        order by steps desc, walker_id
+        limit ${leaderCount}
+      `.execute(snapshot);
+      return { scores, leaders: leaders.rows };
+    });
+}

@@ -4,6 +4,8 @@ import sharp from "sharp";
 
 const SOURCES = import.meta.dirname;
 const ASSETS = path.join(SOURCES, "../../app/src/assets/brand");
+const CAMERA = path.join(SOURCES, "../stand-ins/camera");
+const CRISP_WEBP = { quality: 88, smartSubsample: true };
 
 const drawing = (name: string, width: number) => sharp(path.join(SOURCES, `${name}.svg`)).resize(width);
 const asset = (file: string) => path.join(ASSETS, file);
@@ -16,4 +18,7 @@ await Promise.all([
   drawing("notification", 96).toFile(asset("notification.png")),
   drawing("logo", 1024).toFile(asset("splash.png")),
   drawing("logo", 192).toFile(asset("logo.png")),
+  drawing("welcome", 1080).webp(CRISP_WEBP).toFile(asset("welcome.webp")),
+  drawing("stop-to-look", 1080).webp(CRISP_WEBP).toFile(asset("stop-to-look.webp")),
+  sharp(path.join(CAMERA, "street.svg")).webp(CRISP_WEBP).toFile(path.join(CAMERA, "street.webp")),
 ]);

@@ -1,0 +1,42 @@
+import { IMPORT_LIMITS } from "@machiayumi/contract/admin/imports";
+import { CsvError, parse } from "csv-parse/sync";
+import { asRefusal, ImportRefused } from "../refusal.ts";
+import { headerScore } from "./column-names.ts";
+import { addRow, type Sheet } from "./sheet.ts";
+
+const DELIMITERS = [",", "\t", ";", "|"];
+const SAMPLE_LENGTH = 20_000;
+
+/** The delimiter that reveals the most known column names, and failing that the commonest. */
+function findDelimiter(text: string): string | undefined {
+  const lines = text.slice(0, SAMPLE_LENGTH).split(/[\r\n]+/, IMPORT_LIMITS.headerRow);
+  const trials = DELIMITERS.map((delimiter) => {
+    const rows = lines.map((line) => line.split(delimiter)).filter((cells) => cells.length > 1);
+    return { delimiter, score: Math.max(0, ...rows.map(headerScore)), cellCount: rows.flat().length };
+  });
+  return trials.sort((a, b) => b.score - a.score || b.cellCount - a.cellCount)[0]?.delimiter;
+}
+
+export function readCsv(text: string): Sheet {
+  const sheet: Sheet = { name: "", hidden: false, rows: [] };
+  let rowNumber = 1;
+  try {
+    parse(text, {
+      delimiter: findDelimiter(text),
+      record_delimiter: ["\r\n", "\n", "\r"],
+      bom: true,
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      on_record: (cells) => {
+        addRow(sheet, rowNumber, cells);
+        rowNumber += 1;
+        return null;
+      },
+    });
+  } catch (error) {
+    const unclosed = error instanceof CsvError && error.code === "CSV_QUOTE_NOT_CLOSED";
+    throw unclosed ? new ImportRefused({ reason: "unclosed_quote", at: rowNumber }) : asRefusal(error);
+  }
+  return sheet;
+}

@@ -57,14 +57,14 @@ function railwayLayers(source: string, colors: MapColors): LayerSpecification[] 
       ...line,
       id: "rail_line",
       filter: isRunningLine,
-      paint: { "line-color": colors.railway, "line-width": lineWidth(1.6, 4, 9) },
+      paint: { "line-color": colors.railway, "line-width": lineWidth(1.5, 3.2, 8) },
     },
     {
       ...line,
       id: "rail_stripes",
       minzoom: 12,
       filter: isRunningLine,
-      paint: { "line-color": colors.halo, "line-width": lineWidth(0.8, 2.4, 6), "line-dasharray": [4, 4] },
+      paint: { "line-color": colors.halo, "line-width": lineWidth(0.7, 1.9, 5.5), "line-dasharray": [4, 4] },
     },
   ];
 }
@@ -73,6 +73,10 @@ function railwayLayers(source: string, colors: MapColors): LayerSpecification[] 
 export function groundLayers(source: string, colors: MapColors): LayerSpecification[] {
   return layers(source, flavorOf(colors)).flatMap((layer) => {
     if (layer.id === "earth") return [layer, fieldLayer(source, colors)];
+    if (layer.type === "fill" && layer.id === "buildings") {
+      // The outline keeps close-packed houses from running together.
+      return { ...layer, paint: { "fill-color": colors.building, "fill-outline-color": colors.ground } };
+    }
     if (layer.id === "roads_rail") return railwayLayers(source, colors);
     return layer.type === "line" ? widened(layer) : layer;
   });

@@ -8,7 +8,7 @@ import { chance, randomBetween } from "./random.ts";
 type Sizes = Pick<Pattern, "frontageM" | "buildingDepthM">;
 
 const SETBACK_M = 3.5;
-const SIDE_GAP_M = 1.8;
+const SIDE_GAP_M = 2.4;
 const SCHOOL_SIZES: Sizes = { frontageM: [40, 70], buildingDepthM: [14, 24] };
 const SCHOOL_BUILDINGS = 3;
 

@@ -35,7 +35,7 @@ export function tilesCovering({ west, south, east, north }: typeof city.bounds, 
 function tilesAtZoom(layers: Record<string, MapFeature[]>, zoom: number): Tile[] {
   const indexes = Object.entries(layers).map(([name, all]) => {
     const features = all.filter(({ properties }) => properties.min_zoom <= zoom);
-    return { name, index: new GeoJSONVT({ type: "FeatureCollection", features }, { maxZoom: MAX_ZOOM }) };
+    return { name, index: new GeoJSONVT({ type: "FeatureCollection", features }, { maxZoom: MAX_ZOOM, tolerance: 1 }) };
   });
   return tilesCovering(COVERAGE, zoom).map(({ x, y }) => {
     const content = indexes.map(({ name, index }) => [name, index.getTile(zoom, x, y) ?? { features: [] }] as const);

@@ -8,6 +8,14 @@ export function segments(line: Line): [Point, Point][] {
   return line.slice(1).map((end, index) => [line[index] ?? end, end]);
 }
 
+export function distanceToLine(line: Line, from: Point): number {
+  const distances = segments(line).map(([a, b]) => {
+    const share = ((from.x - a.x) * (b.x - a.x) + (from.y - a.y) * (b.y - a.y)) / distance(a, b) ** 2;
+    return distance(from, between(a, b, share > 0 ? Math.min(share, 1) : 0));
+  });
+  return Math.min(...distances);
+}
+
 function headingAt(line: Line, index: number): number {
   const before = line[index - 1] ?? line[index];
   const after = line[index + 1] ?? line[index];
@@ -26,6 +34,11 @@ function onBezier(controls: Line, share: number): Line {
   return onBezier(fewerControls, share);
 }
 
+/** The points at these shares of the way along a Bézier curve. */
+export function bezier(controls: Line, atShares: number[]): Line {
+  return atShares.flatMap((share) => onBezier(controls, share));
+}
+
 /** A smooth line that passes exactly through each of the points. */
 export function curve(through: string): Line {
   const knots = points(through);
@@ -33,7 +46,7 @@ export function curve(through: string): Line {
     const pull = distance(start, end) / 3;
     const leaving = moved(start, headingAt(knots, index), pull);
     const arriving = moved(end, headingAt(knots, index + 1), -pull);
-    return shares(start, end, CURVE_STEP_M).flatMap((share) => onBezier([start, leaving, arriving, end], share));
+    return bezier([start, leaving, arriving, end], shares(start, end, CURVE_STEP_M));
   });
   return [...smooth, ...knots.slice(-1)];
 }

@@ -12,13 +12,13 @@ export interface Pattern {
 
 const PATTERNS = {
   downtown: { blockLengthM: 90, blockDepthM: 55, crookedness: 0, frontageM: [10, 28], buildingDepthM: [15, 23] },
-  oldTown: { blockLengthM: 90, blockDepthM: 46, crookedness: 0.07, frontageM: [7, 15], buildingDepthM: [11, 19] },
-  estate: { blockLengthM: 110, blockDepthM: 42, crookedness: 0, frontageM: [10, 16], buildingDepthM: [9, 14] },
+  oldTown: { blockLengthM: 90, blockDepthM: 46, crookedness: 0.07, frontageM: [9, 18], buildingDepthM: [11, 19] },
+  estate: { blockLengthM: 110, blockDepthM: 42, crookedness: 0, frontageM: [11, 18], buildingDepthM: [9, 14] },
   village: { blockLengthM: 110, blockDepthM: 58, crookedness: 0.12, frontageM: [10, 20], buildingDepthM: [9, 17] },
   docks: { blockLengthM: 200, blockDepthM: 120, crookedness: 0, frontageM: [35, 80], buildingDepthM: [24, 46] },
 } satisfies Record<string, Pattern>;
 
-export interface District extends Named {
+interface District extends Named {
   centre: Point;
   /** The houses give way to fields at about this distance from the centre. */
   reachM: number;
@@ -33,7 +33,7 @@ const ROWS: Row[] = [
   ["栄町", "Sakaemachi", "-330,-400", 700, 4, "downtown"],
   ["旭町", "Asahimachi", "100,-480", 700, -5, "downtown"],
   ["浜町", "Hamamachi", "-1150,0", 800, 12, "oldTown"],
-  ["港町", "Minatomachi", "-880,-1050", 700, -14, "estate"],
+  ["港町", "Minatomachi", "-880,-1050", 700, 84, "estate"],
   ["新港町", "Shinkomachi", "-1600,-1700", 900, 3, "docks"],
   ["大手町", "Otemachi", "620,230", 700, -3, "oldTown"],
   ["山手", "Yamate", "1300,-480", 650, -10, "village"],

@@ -21,7 +21,7 @@ export const GREENWAYS = union(riverBanks, overlap(strip(curve(COAL_LINE_WALK.th
 export const BEACH = overlap(polygon(curve("-1700,1050 -1400,1350 -1325,2000 -1430,2650 -1800,3000")), LAND);
 
 export const DOCKLANDS = ashore(
-  "-2800,-930 -1680,-930 -1680,-760 -1146,-760 -1130,-1420 -1080,-2100 -1060,-2350 -2800,-2350",
+  "-1850,-930 -1680,-930 -1680,-800 -1140,-800 -1130,-1420 -1060,-2350 -2200,-2350 -2200,-1480 -1850,-1480",
 );
 
 const orchardSlope = curve("2050,-1900 2700,-1800 2850,-2150 2450,-2380 1950,-2300 2050,-1900");

@@ -2,6 +2,7 @@ import cookie from "@fastify/cookie";
 import { auditRoutes } from "../audit/routes.ts";
 import { editorRoutes } from "../editors/routes.ts";
 import { sessionRoutes, signInRoute } from "../editors/session-routes.ts";
+import { importRoutes } from "../imports/routes.ts";
 import type { Routes } from "../parts.ts";
 import { pictureRoutes } from "../publishing/picture-routes.ts";
 import { publishingRoutes } from "../publishing/routes.ts";
@@ -9,7 +10,14 @@ import { requireEditor } from "./guards.ts";
 import { siteRoutes } from "./site.ts";
 
 /** Each is served below /admin/api, to signed-in editors only. */
-const EDITORS_ONLY: Routes[] = [sessionRoutes, editorRoutes, auditRoutes, publishingRoutes, pictureRoutes];
+const EDITORS_ONLY: Routes[] = [
+  sessionRoutes,
+  editorRoutes,
+  auditRoutes,
+  publishingRoutes,
+  pictureRoutes,
+  importRoutes,
+];
 
 export const adminRoutes: Routes = async (server, parts) => {
   await server.register(siteRoutes);

@@ -1,6 +1,6 @@
-import type { ContentItems, ContentKind } from "@machiayumi/contract";
+import type { ContentKind } from "@machiayumi/contract";
 import type { AuditAction } from "@machiayumi/contract/admin/audit";
-import { type ContentChange, type ContentRecord, measureRoute } from "@machiayumi/contract/admin/content";
+import { AT_ONCE, type ContentChange, type ContentRecord, measureRoute } from "@machiayumi/contract/admin/content";
 import { type Actor, recordAudit } from "../audit/record.ts";
 import { findContent, type StoredContent } from "../content/queries.ts";
 import { deleteDraft, saveContent, withContentLock } from "../content/store.ts";
@@ -10,15 +10,13 @@ import { getRecord, isAhead, toRecord } from "./records.ts";
 import { checkImage, checkSpotIsFree, checkSpots, isInForce } from "./references.ts";
 
 /** Sets the fields that are the server's to decide. */
-function settle(item: ContentItems[ContentKind], before: StoredContent | undefined, now: number) {
+function settle({ item, published }: ContentChange, before: StoredContent | undefined, now: number) {
   if ("polyline" in item) return { ...item, ...measureRoute(item.polyline) };
+  if (!("publishedAt" in item) || !published || isAhead(item, now)) return item;
 
   // A notice bears the time when walkers could first read it, however long it was a draft.
-  const hasGoneOut = before !== undefined && before.status !== "draft" && !isAhead(before.item, now);
-  if ("publishedAt" in item && !isAhead(item, now) && !hasGoneOut) {
-    return { ...item, publishedAt: new Date(now).toISOString() };
-  }
-  return item;
+  const goesOutNow = item.publishedAt === AT_ONCE || !before || before.status === "draft" || isAhead(before.item, now);
+  return goesOutNow ? { ...item, publishedAt: new Date(now).toISOString() } : item;
 }
 
 function actionOf(before: StoredContent | undefined, after: StoredContent): AuditAction {
@@ -37,7 +35,7 @@ export function applyChange(
 
   return withContentLock(database, async (transaction) => {
     const before = await findContent(transaction, kind, id);
-    const item = settle(change.item, before, now);
+    const item = settle(change, before, now);
     const status = change.published ? "published" : "draft";
     const after = await saveContent(transaction, kind, { item, status, expectedVersion: change.version }, now);
 

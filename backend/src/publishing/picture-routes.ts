@@ -1,18 +1,17 @@
+import { IMAGE_MAX_BYTES } from "@machiayumi/contract/admin/content";
 import sharp from "sharp";
 import { z } from "zod";
+import { acceptFileBodies } from "../admin/file-bodies.ts";
 import { recordAudit } from "../audit/record.ts";
 import { inTransaction } from "../database/database.ts";
 import { problem } from "../http/problem.ts";
-import { IMAGE_MAX_BYTES } from "../images/prepare-image.ts";
 import { findImage, saveImage } from "../images/store.ts";
 import type { Routes } from "../parts.ts";
 
 const THUMBNAIL_EDGE_PX = 192;
 
 export const pictureRoutes: Routes = async (server, { database, clock }) => {
-  server.addContentTypeParser("application/octet-stream", { parseAs: "buffer" }, (_request, body, done) =>
-    done(null, body),
-  );
+  acceptFileBodies(server);
 
   server.post("/images", { bodyLimit: IMAGE_MAX_BYTES, schema: { body: z.instanceof(Buffer) } }, ({ editor, body }) =>
     inTransaction(database, async (transaction) => {

@@ -3,6 +3,11 @@ import { SPOT_CATEGORIES, type ContentItems, type ContentKind, type Route } from
 import { pathLengthM, walkingMinutes } from "../geo.ts";
 import { searchQuerySchema } from "./paging.ts";
 
+export const IMAGE_MAX_BYTES = 20 * 1024 * 1024;
+
+/** Stands for a time that the server sets from its own clock, such as that of a notice which is not scheduled. */
+export const AT_ONCE = new Date(0).toISOString();
+
 /** "scheduled" is a published notice whose time has not come. */
 export const SHOWN_STATUSES = ["published", "scheduled", "draft", "withdrawn"] as const;
 export type ShownStatus = (typeof SHOWN_STATUSES)[number];
@@ -30,6 +35,11 @@ export interface ContentChange<Kind extends ContentKind = ContentKind> {
   published: boolean;
   /** The version that the editor started from, or 0 for a new item. */
   version: number;
+}
+
+/** Short enough to keep its QR code coarse, and so easy to scan. */
+export function newContentId(): string {
+  return Array.from(crypto.getRandomValues(new Uint8Array(8)), (byte) => byte.toString(16).padStart(2, "0")).join("");
 }
 
 export function spotIdsOf(item: ContentItems[ContentKind]): string[] {

@@ -1,9 +1,28 @@
+import { CONTENT_KINDS } from "@machiayumi/contract";
 import type { ParseKeys } from "i18next";
-import type { LucideIcon } from "lucide-react";
+import { ScrollText, Users, type LucideIcon } from "lucide-react";
+import { KIND_ICONS } from "@/config/icons";
+import { paths } from "@/config/paths";
 
 interface MenuGroup {
   label: ParseKeys;
   items: { to: string; label: ParseKeys; icon: LucideIcon }[];
 }
 
-export const MENU: MenuGroup[] = [];
+export const MENU: MenuGroup[] = [
+  {
+    label: "shell.groups.content",
+    items: CONTENT_KINDS.map((kind) => ({
+      to: paths.contentList(kind),
+      label: `kinds.${kind}`,
+      icon: KIND_ICONS[kind],
+    })),
+  },
+  {
+    label: "shell.groups.administration",
+    items: [
+      { to: paths.editors, label: "editors.title", icon: Users },
+      { to: paths.audit, label: "audit.title", icon: ScrollText },
+    ],
+  },
+];

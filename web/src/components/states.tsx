@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { CloudAlert, LoaderCircle, RotateCw, type LucideIcon } from "lucide-react";
+import { CloudAlert, LoaderCircle, RotateCw, SearchX, type LucideIcon } from "lucide-react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { problemMessage } from "@/api/problems";
@@ -24,6 +24,11 @@ export function EmptyState({ icon: Icon, title, hint, action }: EmptyStateProps)
       {action && <div className="mt-3">{action}</div>}
     </div>
   );
+}
+
+export function NoMatches() {
+  const { t } = useTranslation();
+  return <EmptyState icon={SearchX} title={t("common.noMatches")} hint={t("common.noMatchesHint")} />;
 }
 
 export function LoadingState() {

@@ -1,7 +1,7 @@
 import { cityDateTimeOf, type CityDate, type Language } from "@machiayumi/contract";
 import { useLanguage } from "@/lib/language";
 
-function formatsIn(locale: string) {
+function formatsIn(locale: string, rangeMark: string) {
   // The city's wall clock is written as if it were UTC, so the computer's own zone never moves it.
   const dates = new Intl.DateTimeFormat(locale, { year: "numeric", month: "short", day: "numeric", timeZone: "UTC" });
   const numbers = new Intl.NumberFormat(locale);
@@ -9,6 +9,7 @@ function formatsIn(locale: string) {
 
   return {
     date,
+    period: (from: CityDate, to: CityDate) => date(from) + rangeMark + date(to),
     number: (value: number) => numbers.format(value),
     /** An ISO instant, in city time. */
     dateTime(instant: string) {
@@ -21,7 +22,7 @@ function formatsIn(locale: string) {
   };
 }
 
-const FORMATS = { ja: formatsIn("ja-JP"), en: formatsIn("en-GB") } satisfies Record<Language, unknown>;
+const FORMATS = { ja: formatsIn("ja-JP", "〜"), en: formatsIn("en-GB", " – ") } satisfies Record<Language, unknown>;
 
 export function useFormat() {
   return FORMATS[useLanguage()];

@@ -16,17 +16,16 @@ interface Props extends FieldTexts {
 
 /** Ties a label, a hint and an error to one control. */
 export function Field({ label, hint, optional = false, error, children }: Props) {
-  const { t } = useTranslation();
   const id = useId();
   const notesId = useId();
 
   return (
     <div className="min-w-0">
-      <div className="mb-1 flex flex-wrap items-baseline gap-x-2">
+      <div className="mb-1">
         <label htmlFor={id} className="font-bold">
           {label}
         </label>
-        {optional && <span className="text-sm text-quiet">{t("common.optional")}</span>}
+        {optional && <OptionalMark />}
       </div>
       {children({ id, "aria-describedby": notesId, "aria-invalid": error !== undefined })}
       <div id={notesId} className="*:mt-1.5">
@@ -35,6 +34,30 @@ export function Field({ label, hint, optional = false, error, children }: Props)
       </div>
     </div>
   );
+}
+
+/** Several controls under one label. */
+export function FieldGroup({
+  label,
+  optional,
+  error,
+  children,
+}: Omit<Props, "children" | "hint"> & { children: ReactNode }) {
+  return (
+    <fieldset className="flex min-w-0 flex-col gap-2">
+      <legend className="mb-1 font-bold">
+        {label}
+        {optional && <OptionalMark />}
+      </legend>
+      {children}
+      <FieldError error={error} />
+    </fieldset>
+  );
+}
+
+function OptionalMark() {
+  const { t } = useTranslation();
+  return <span className="ml-2 inline-block text-sm font-normal text-quiet">{t("common.optional")}</span>;
 }
 
 export function FieldError({ error }: { error: string | undefined }) {

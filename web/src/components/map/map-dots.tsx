@@ -3,8 +3,16 @@ import { Layer, Source } from "@vis.gl/react-maplibre";
 import type { MultiPoint } from "geojson";
 import { useMemo } from "react";
 
+interface Props {
+  id: string;
+  places: readonly LatLng[];
+  color: string;
+  radius?: number;
+  minZoom?: number;
+}
+
 /** Any number of places on a <CityMap>. */
-export function MapDots({ id, places, color }: { id: string; places: readonly LatLng[]; color: string }) {
+export function MapDots({ id, places, color, radius = 6, minZoom = 0 }: Props) {
   const dots = useMemo<MultiPoint>(
     () => ({ type: "MultiPoint", coordinates: places.map(({ lat, lng }) => [lng, lat]) }),
     [places],
@@ -15,7 +23,13 @@ export function MapDots({ id, places, color }: { id: string; places: readonly La
       <Layer
         id={id}
         type="circle"
-        paint={{ "circle-color": color, "circle-radius": 6, "circle-stroke-color": "#fff", "circle-stroke-width": 2 }}
+        minzoom={minZoom}
+        paint={{
+          "circle-color": color,
+          "circle-radius": radius,
+          "circle-stroke-color": "#fff",
+          "circle-stroke-width": 2,
+        }}
       />
     </Source>
   );

@@ -1,0 +1,57 @@
+import { textIn, type ContentKind } from "@machiayumi/contract";
+import type { ContentRecord } from "@machiayumi/contract/admin/content";
+import { useState, type ComponentType } from "react";
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { problemOf } from "@/api/problems";
+import { Page } from "@/components/page";
+import { UnsavedGuard } from "@/components/unsaved-guard";
+import { useLanguage } from "@/lib/language";
+import { useItemEditor } from "../../hooks/use-item-editor";
+import { ArAssetForm } from "../forms/ar-asset-form";
+import { CampaignForm } from "../forms/campaign-form";
+import { MilestoneForm } from "../forms/milestone-form";
+import { NoticeForm } from "../forms/notice-form";
+import { RouteForm } from "../forms/route-form";
+import { SpotForm } from "../forms/spot-form";
+import { StatusBadge } from "../status-badge";
+import { ActionBar } from "./action-bar";
+import { ConflictDialog } from "./conflict-dialog";
+
+const FORMS: Record<ContentKind, ComponentType<{ saved: ContentRecord | undefined }>> = {
+  spots: SpotForm,
+  routes: RouteForm,
+  arAssets: ArAssetForm,
+  milestones: MilestoneForm,
+  notices: NoticeForm,
+  campaigns: CampaignForm,
+};
+
+export function ItemEditor({ kind, opened }: { kind: ContentKind; opened?: ContentRecord }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const editing = useItemEditor(kind, opened);
+  // As the form's key, it makes the fields that keep state of their own start from the merged values.
+  const [settledConflicts, setSettledConflicts] = useState(0);
+  const { form, saved } = editing;
+  const KindForm = FORMS[kind];
+
+  return (
+    <Page
+      title={saved ? textIn(language, saved, "title") : t(`content.kinds.${kind}.add`)}
+      badge={saved && <StatusBadge status={saved.status} />}
+      back={{ to: editing.listPath, label: t(`kinds.${kind}`) }}
+    >
+      <FormProvider {...form}>
+        <div inert={editing.isSaving} className="flex flex-col gap-4">
+          <KindForm key={settledConflicts} saved={saved} />
+        </div>
+        <ActionBar editing={editing} />
+      </FormProvider>
+      {problemOf(editing.error)?.code === "edit_conflict" && (
+        <ConflictDialog editing={editing} onSettled={() => setSettledConflicts(settledConflicts + 1)} />
+      )}
+      <UnsavedGuard when={form.formState.isDirty} />
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+import { SPOT_CATEGORIES, type ContentKind } from "@machiayumi/contract";
+import { SHOWN_STATUSES } from "@machiayumi/contract/admin/content";
+import { useQuery } from "@tanstack/react-query";
+import { Plus } from "lucide-react";
+import { useTranslation } from "react-i18next";
+import { contentListQuery } from "@/api/content";
+import { ButtonLink } from "@/components/button";
+import { Select } from "@/components/form/controls";
+import { Page } from "@/components/page";
+import { Paging } from "@/components/paging";
+import { Panel } from "@/components/panel";
+import { SearchBox } from "@/components/search-box";
+import { Segmented } from "@/components/segmented";
+import { EmptyState, Loaded, NoMatches } from "@/components/states";
+import { KIND_ICONS } from "@/config/icons";
+import { paths } from "@/config/paths";
+import { useListParams } from "@/hooks/use-list-params";
+import { CategoryOptions } from "../category-options";
+import { ContentTable } from "./content-table";
+
+export function ContentListPage({ kind }: { kind: ContentKind }) {
+  const { t } = useTranslation();
+  const { page, setPage, filter, setFilter } = useListParams();
+  const search = filter("search");
+  const status = SHOWN_STATUSES.find((each) => each === filter("status"));
+  const category = SPOT_CATEGORIES.find((each) => each === filter("category"));
+  const list = useQuery(contentListQuery(kind, { page, search, status, category }));
+
+  const statuses = SHOWN_STATUSES.filter((each) => each !== "scheduled" || kind === "notices");
+  const statusOptions = statuses.map((value) => ({ value, label: t(`content.statuses.${value}`) }));
+  const nothing = [search, status, category].some(Boolean) ? (
+    <NoMatches />
+  ) : (
+    <EmptyState icon={KIND_ICONS[kind]} title={t("content.list.empty")} hint={t("content.list.emptyHint")} />
+  );
+
+  return (
+    <Page
+      title={t(`kinds.${kind}`)}
+      description={t(`content.kinds.${kind}.description`)}
+      actions={
+        <ButtonLink to={paths.newContent(kind)} variant="primary" icon={Plus}>
+          {t(`content.kinds.${kind}.add`)}
+        </ButtonLink>
+      }
+    >
+      <Panel>
+        <search className="flex flex-wrap gap-3">
+          <SearchBox label={t("content.list.search")} value={search} onSearch={(text) => setFilter("search", text)} />
+          {kind === "spots" && (
+            <Select
+              aria-label={t("content.fields.category")}
+              className="max-sm:grow"
+              value={category ?? ""}
+              onChange={({ target }) => setFilter("category", target.value)}
+            >
+              <option value="">{t("content.list.allCategories")}</option>
+              <CategoryOptions />
+            </Select>
+          )}
+          <Segmented
+            label={t("content.list.status")}
+            options={[{ value: "", label: t("content.list.all") }, ...statusOptions]}
+            value={status ?? ""}
+            onChange={(value) => setFilter("status", value)}
+          />
+        </search>
+        <Loaded query={list}>
+          {({ rows, total }) =>
+            total === 0 ? (
+              nothing
+            ) : (
+              <>
+                <ContentTable kind={kind} records={rows} />
+                <Paging page={page} total={total} onChange={setPage} />
+              </>
+            )
+          }
+        </Loaded>
+      </Panel>
+    </Page>
+  );
+}

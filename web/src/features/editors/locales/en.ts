@@ -1,0 +1,38 @@
+import type { ja } from "./ja";
+
+export const en: typeof ja = {
+  title: "Editors",
+  description: "The staff who can sign in to the back office. All have the same rights.",
+  name: "Name",
+  email: "Email address",
+  you: "You",
+  lastSignIn: "Last signed in",
+  never: "Not yet",
+  add: "Add an editor",
+  addHint: "Give them the password in person, and ask them to change it after signing in.",
+  added: "{{name}} has been added",
+  firstPassword: "First password",
+  passwordRule: "At least {{length}} characters. A few words in a row are both safe and easy to remember.",
+  reset: "Reset password",
+  resetFor: "Reset the password of {{name}}",
+  resetHint: "They will be signed out everywhere. Give them the new password in person.",
+  wasReset: "The password has been reset",
+  remove: "Remove",
+  removeFor: "Remove {{name}}",
+  removeQuestion: "They lose access at once. Their content and their lines in the audit log stay.",
+  removed: "{{name}} has been removed",
+  own: {
+    description: "Changing it signs you out everywhere but here.",
+    current: "Current password",
+    next: "New password",
+    repeated: "New password again",
+    submit: "Change password",
+    changed: "Your password has been changed",
+  },
+  problems: {
+    wrong_password: "The current password is wrong.",
+    own_password: "Use “Change my password” for your own.",
+    email_taken: "An editor already has this email address.",
+    last_editor: "The last editor cannot be removed.",
+  },
+};

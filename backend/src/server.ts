@@ -56,13 +56,17 @@ export async function buildHttpStack({ settings, log }: ServerParts): Promise<Fa
   return server;
 }
 
-/** The whole server, not yet listening. Closing it leaves the database open for whoever handed it in. */
-export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
-  const server = await buildHttpStack(parts);
+export async function addRoutes(server: FastifyInstance, parts: ServerParts): Promise<void> {
   await describeRoutes(server);
   await server.register(healthRoutes, parts);
   await server.register(imageRoutes, parts);
   await server.register(walkerApi, parts);
   await server.register(adminRoutes, parts);
+}
+
+/** The whole server, not yet listening. Closing it leaves the database open for whoever handed it in. */
+export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
+  const server = await buildHttpStack(parts);
+  await addRoutes(server, parts);
   return server;
 }

@@ -1,7 +1,7 @@
 import cors from "@fastify/cors";
 import { openDatabase } from "@machiayumi/backend/database/open-database";
 import type { ServerParts } from "@machiayumi/backend/parts";
-import { buildServer } from "@machiayumi/backend/server";
+import { addRoutes, buildHttpStack } from "@machiayumi/backend/server";
 import { readSettings } from "@machiayumi/backend/settings";
 import { DAY_MS } from "@machiayumi/contract";
 import { z } from "zod";
@@ -22,9 +22,10 @@ export async function buildDevServer(databaseUrl: string) {
     log: { level: "warn", stream: process.stdout },
   };
 
-  const server = await buildServer(parts);
+  const server = await buildHttpStack(parts);
   server.addHook("onClose", () => parts.database.destroy());
   await server.register(cors, { methods: ["GET", "PUT", "POST", "DELETE"], exposedHeaders: ["retry-after"] });
+  await addRoutes(server, parts);
 
   server.get("/dev/clock", { schema: { hide: true } }, () => ({ offsetMs }));
   server.put<{ Body: z.infer<typeof clockSchema> }>(

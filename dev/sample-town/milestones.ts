@@ -43,9 +43,9 @@ export function sampleMilestones({ picture }: SampleTown): Milestone[] {
       title: "紅葉の潮凪川煉瓦橋",
       titleEn: "The Brick Bridge in Autumn",
       caption:
-        "石炭を港へ運ぶために架けられた三連アーチの鉄道橋です。風のない朝には、アーチが川面に映って三つの輪になります。",
+        "石炭を港へ運ぶために架けられた三連アーチの橋を、列車が渡っていたころの眺めです。風のない朝には、今もアーチが川面に映って三つの輪になります。",
       captionEn:
-        "This three-arched railway bridge was built to carry coal to the port. On a windless morning, the arches and their reflections close into three rings.",
+        "Built to carry coal to the port, the bridge is seen here in the days when trains crossed it. On a windless morning, the arches and their reflections still close into three rings.",
     },
     {
       id: "m5",
@@ -63,7 +63,7 @@ export function sampleMilestones({ picture }: SampleTown): Milestone[] {
       thresholdSteps: 150_000,
       imageUrl: picture("orchard"),
       title: "実りのみかんの丘",
-      titleEn: "Harvest on Mikan Hill",
+      titleEn: "Harvest on Mandarin Hill",
       caption:
         "空の太陽、海の照り返し、石垣のぬくもり。「三つの太陽」が潮凪のみかんを甘くします。坂を登りきったら、振り返って海をご覧ください。",
       captionEn:

@@ -1,8 +1,8 @@
+import { IMAGE_MAX_BYTES } from "@machiayumi/contract/admin/content";
 import sharp from "sharp";
 import { adminProblem, problem } from "../http/problem.ts";
 import type { Image } from "./tables.ts";
 
-export const IMAGE_MAX_BYTES = 20 * 1024 * 1024;
 const MAX_MEGAPIXELS = 64;
 const STORED_EDGE_PX = 1600;
 const READABLE_FORMATS = ["jpeg", "png", "webp"];

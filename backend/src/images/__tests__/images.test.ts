@@ -1,9 +1,9 @@
+import { IMAGE_MAX_BYTES } from "@machiayumi/contract/admin/content";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { setUpBackend } from "../../test/backend.ts";
 import { addImage, plainPicture } from "../../test/content.ts";
 import { refusalOf } from "../../test/replies.ts";
-import { IMAGE_MAX_BYTES } from "../prepare-image.ts";
 import { saveImage } from "../store.ts";
 
 const backend = setUpBackend();

@@ -1,4 +1,4 @@
-import { routeImportOptionsSchema, routePreviewOptionsSchema } from "@machiayumi/contract/admin/imports";
+import { newRouteSchema, routePreviewOptionsSchema } from "@machiayumi/contract/admin/imports";
 import { checkOptions, openFile, readArguments, runImport, withDatabase } from "../imports/command-line.ts";
 import type { Drawing } from "../imports/lines/drawing.ts";
 import { importRoute } from "../imports/lines/import-route.ts";
@@ -42,13 +42,12 @@ await runImport(async () => {
   const drawing = readDrawing(file.bytes);
   const lines = chosen.lines ?? soleLine(drawing);
   const proposed = proposeRoute(drawing, lines, file.name);
-  const options = checkOptions(USAGE, routeImportOptionsSchema, {
-    lines,
+  const newRoute = checkOptions(USAGE, newRouteSchema, {
     name: values.name ?? proposed.name,
     nameEn: values["name-en"] ?? (values.name === undefined ? proposed.nameEn : undefined),
-    replace: values.replace,
     publish: !values.draft,
   });
+  const options = values.replace === undefined ? { lines, ...newRoute } : { lines, replace: values.replace };
 
   const route = await withDatabase((database, actor) => importRoute(database, actor, drawing, options));
   console.log(

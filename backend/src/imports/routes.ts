@@ -7,6 +7,7 @@ import {
   spotImportOptionsSchema,
 } from "@machiayumi/contract/admin/imports";
 import { z } from "zod";
+import { acceptFileBodies } from "../admin/file-bodies.ts";
 import type { Routes } from "../parts.ts";
 import { importRoute, previewRoute } from "./lines/import-route.ts";
 import { readDrawing } from "./lines/read-drawing.ts";
@@ -32,9 +33,7 @@ function upload<Options>(options: z.ZodType<Options>) {
 }
 
 export const importRoutes: Routes = async (server, { database, clock }) => {
-  server.addContentTypeParser("application/octet-stream", { parseAs: "buffer" }, (_request, body, done) =>
-    done(null, body),
-  );
+  acceptFileBodies(server);
 
   server.post("/imports/spots/preview", upload(spotImportOptionsSchema), async ({ body, query }) => {
     const list = await readSpotList({ name: query.fileName, bytes: body }, query.options);

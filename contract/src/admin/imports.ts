@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { contentIdSchema, routeSchema, SPOT_CATEGORIES } from "../content.ts";
+import { routeSchema, SPOT_CATEGORIES, type Route } from "../content.ts";
 
 export const BYTES_PER_MB = 1024 * 1024;
 
@@ -58,17 +58,24 @@ export const refusalSchema = z.object({
 });
 export type Refusal = z.infer<typeof refusalSchema>;
 
+export function refusalForSize(byteCount: number): Refusal | undefined {
+  if (byteCount === 0) return { reason: "empty_file" };
+  const limit = IMPORT_LIMITS.fileMb;
+  return byteCount > limit * BYTES_PER_MB ? { reason: "file_too_large", limit } : undefined;
+}
+
 export const SPOT_COLUMNS = [
   "name",
+  "rowId",
   "lat",
   "lng",
-  "rowId",
   "description",
   "address",
   "nameEn",
   "descriptionEn",
 ] as const;
 export type SpotColumn = (typeof SPOT_COLUMNS)[number];
+export const REQUIRED_COLUMNS: readonly SpotColumn[] = ["name", "lat", "lng"];
 
 /** Columns count from 0, and null means "none". `lat` and `lng` share a column that holds both numbers. */
 const columnMappingSchema = z.partialRecord(z.enum(SPOT_COLUMNS), z.int().nonnegative().nullable());
@@ -90,98 +97,96 @@ export const spotImportOptionsSchema = z.object({
 });
 export type SpotImportOptions = z.infer<typeof spotImportOptionsSchema>;
 
-const skippedRowSchema = z.object({
-  row: z.int(),
-  name: z.string(),
-  cause: z.enum([
-    "example",
-    "no_name",
-    "no_position",
-    "zero_position",
-    "unreadable_position",
-    "outside_japan",
-    "too_long",
-    "bad_character",
-  ]),
-  value: z.string(),
-});
-export type SkippedRow = z.infer<typeof skippedRowSchema>;
+export interface SkippedRow {
+  row: number;
+  name: string;
+  cause:
+    | "example"
+    | "no_name"
+    | "no_position"
+    | "zero_position"
+    | "unreadable_position"
+    | "outside_japan"
+    | "too_long"
+    | "bad_character";
+  value: string;
+}
 
 export const IMPORT_OUTCOMES = ["new", "updated", "unchanged"] as const;
 export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
-const importedRowSchema = z.object({
-  row: z.int(),
-  name: z.string(),
-  lat: z.number(),
-  lng: z.number(),
-  outcome: z.enum(IMPORT_OUTCOMES),
-  changes: z.array(
-    z.object({
-      field: z.enum(["name", "position", "category", "description", "nameEn", "descriptionEn"]),
-      from: z.string(),
-      to: z.string(),
-    }),
-  ),
-  notes: z.array(z.enum(["swapped", "off_map"])),
-});
-export type ImportedRow = z.infer<typeof importedRowSchema>;
+export const ROW_NOTES = ["swapped", "off_map"] as const;
 
-const tableLayoutSchema = z.object({
-  sheets: z.array(z.object({ name: z.string(), holdsSpots: z.boolean() })),
-  sheet: z.string(),
-  headerRow: z.int(),
-  headings: z.array(z.object({ label: z.string(), sample: z.string() })),
-  columns: columnMappingSchema,
-});
-export type TableLayout = z.infer<typeof tableLayoutSchema>;
+export interface ImportedRow {
+  row: number;
+  name: string;
+  lat: number;
+  lng: number;
+  changes: {
+    field: "name" | "position" | "category" | "description" | "nameEn" | "descriptionEn";
+    from: string;
+    to: string;
+  }[];
+  notes: (typeof ROW_NOTES)[number][];
+}
 
-export const spotImportReportSchema = z.object({
-  layout: tableLayoutSchema,
+export interface TableLayout {
+  sheets: { name: string; holdsSpots: boolean }[];
+  sheet: string;
+  headerRow: number;
+  headings: { label: string; sample: string }[];
+  columns: ColumnMapping;
+}
+
+export interface SpotImportReport {
+  layout: TableLayout;
   /** What must be put right before the file can be saved. */
-  obstacle: refusalSchema.optional(),
-  lists: z.array(z.object({ id: z.int(), fileName: z.string(), spotCount: z.int(), importedAt: z.iso.datetime() })),
+  obstacle?: Refusal;
+  lists: { id: number; fileName: string; spotCount: number; importedAt: string }[];
   /** The list that the file updates, unless it is a new one. */
-  listId: z.int().optional(),
-  rows: z.array(importedRowSchema),
-  skipped: z.array(skippedRowSchema),
+  listId?: number;
+  rows: Record<ImportOutcome, ImportedRow[]>;
+  skipped: SkippedRow[];
   /** Published spots of that list that the file no longer has. They stay as they are. */
-  absent: z.array(z.object({ id: contentIdSchema, name: z.string() })),
-});
-export type SpotImportReport = z.infer<typeof spotImportReportSchema>;
+  absent: { id: string; name: string }[];
+}
 
 /** Ends of two lines that are this close are one place, drawn twice. */
 export const LINE_JOIN_M = 10;
 
-const polylineSchema = z.array(z.tuple([z.number(), z.number()]));
-const routeLineSchema = z.object({ name: z.string(), polyline: polylineSchema, lengthM: z.int(), estMinutes: z.int() });
-export type RouteLine = z.infer<typeof routeLineSchema>;
+export type RouteLine = Pick<Route, "name" | "polyline" | "lengthM" | "estMinutes">;
+
+export interface ProposedRoute extends Omit<RouteLine, "polyline"> {
+  nameEn: string;
+  isOffMap: boolean;
+}
 
 /** Lines count from 1. Several make one route only where their ends meet. */
 const lineNumbersSchema = z.array(z.int().positive()).max(IMPORT_LIMITS.lines);
 
 export const routePreviewOptionsSchema = z.object({ lines: lineNumbersSchema.optional() });
 
-export const routePreviewSchema = z.object({
-  lines: z.array(routeLineSchema),
-  chosen: lineNumbersSchema,
+export interface RoutePreview {
+  lines: RouteLine[];
+  chosen: number[];
   /** What the chosen lines make. */
-  route: routeLineSchema.extend({ nameEn: z.string() }).optional(),
-  obstacle: refusalSchema.optional(),
-  /** The routes that the file could replace the line of. */
-  existing: z.array(z.object({ id: contentIdSchema, name: z.string() })),
-});
-export type RoutePreview = z.infer<typeof routePreviewSchema>;
+  route?: ProposedRoute;
+  obstacle?: Refusal;
+  /** The routes whose line the file could replace. */
+  existing: { id: string; name: string }[];
+}
 
-export const routeImportOptionsSchema = routeSchema.pick({ name: true, nameEn: true }).extend({
-  lines: lineNumbersSchema.min(1),
-  /** The route that takes this line, and keeps its texts and status. */
-  replace: contentIdSchema.optional(),
-  publish: z.boolean().default(true),
-});
+export const newRouteSchema = routeSchema
+  .pick({ name: true, nameEn: true })
+  .extend({ publish: z.boolean().default(true) });
+
+/** The lines replace those of a route, which keeps its texts and status, or they make a new one. */
+export const routeImportOptionsSchema = z.union([
+  z.object({ lines: lineNumbersSchema.min(1), replace: z.string().max(200) }),
+  newRouteSchema.extend({ lines: lineNumbersSchema.min(1) }),
+]);
 export type RouteImportOptions = z.infer<typeof routeImportOptionsSchema>;
 
-export const routeImportResultSchema = routeSchema
-  .pick({ id: true, name: true, lengthM: true, estMinutes: true })
-  .extend({ outcome: z.enum(IMPORT_OUTCOMES) });
-export type RouteImportResult = z.infer<typeof routeImportResultSchema>;
+export interface RouteImportResult extends Pick<Route, "id" | "name" | "lengthM" | "estMinutes"> {
+  outcome: ImportOutcome;
+}

@@ -1,4 +1,4 @@
-import { BYTES_PER_MB, IMPORT_LIMITS } from "@machiayumi/contract/admin/imports";
+import { IMPORT_LIMITS, refusalForSize } from "@machiayumi/contract/admin/imports";
 import Encoding from "encoding-japanese";
 import { ImportRefused } from "../refusal.ts";
 
@@ -8,10 +8,8 @@ export interface ImportFile {
 }
 
 export function checkFileSize(byteCount: number): void {
-  if (byteCount === 0) throw new ImportRefused({ reason: "empty_file" });
-  if (byteCount > IMPORT_LIMITS.fileMb * BYTES_PER_MB) {
-    throw new ImportRefused({ reason: "file_too_large", limit: IMPORT_LIMITS.fileMb });
-  }
+  const refusal = refusalForSize(byteCount);
+  if (refusal) throw new ImportRefused(refusal);
 }
 
 export function checkNesting(depth: number): void {

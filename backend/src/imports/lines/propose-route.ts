@@ -1,7 +1,8 @@
 import path from "node:path";
 import { CONTENT_TITLE_MAX_LENGTH } from "@machiayumi/contract";
 import { measureRoute } from "@machiayumi/contract/admin/content";
-import type { RouteLine } from "@machiayumi/contract/admin/imports";
+import type { ProposedRoute, RouteLine } from "@machiayumi/contract/admin/imports";
+import { isOnCityMap } from "../bounds.ts";
 import type { Drawing, Line } from "./drawing.ts";
 import { joinLines } from "./join-lines.ts";
 
@@ -16,9 +17,15 @@ function asTitle(text: string): string {
     .toWellFormed();
 }
 
-export function measureLine({ name, points }: Line): RouteLine {
+export type Shape = Omit<RouteLine, "name">;
+
+export function shapeOf(points: Line["points"]): Shape {
   const polyline = points.map(({ lat, lng }): [number, number] => [lat, lng]);
-  return { name: asTitle(name), polyline, ...measureRoute(polyline) };
+  return { polyline, ...measureRoute(polyline) };
+}
+
+export function measureLine({ name, points }: Line): RouteLine {
+  return { name: asTitle(name), ...shapeOf(points) };
 }
 
 /** The file's title names the whole. A part adds its own name, or its number when that name is not its alone. */
@@ -32,10 +39,11 @@ function nameParts({ title, lines }: Drawing, numbers: number[], fileName: strin
   return isItsAlone ? [asTitle(title), name] : [asTitle(title) || name || fileStem, `(${numbers.join("+")})`];
 }
 
-export function proposeRoute(drawing: Drawing, numbers: number[], fileName: string): RouteLine & { nameEn: string } {
+export function proposeRoute(drawing: Drawing, numbers: number[], fileName: string): ProposedRoute {
   const points = joinLines(drawing.lines, numbers);
   const parts = nameParts(drawing, numbers, fileName);
   const japanese = parts.map((part) => part.replace(BILINGUAL, "$1"));
   const english = parts.some((part) => BILINGUAL.test(part)) ? parts.map((part) => part.replace(BILINGUAL, "$2")) : [];
-  return { ...measureLine({ name: japanese.join(" "), points }), nameEn: asTitle(english.join(" ")) };
+  const { polyline, ...figures } = measureLine({ name: japanese.join(" "), points });
+  return { ...figures, nameEn: asTitle(english.join(" ")), isOffMap: !points.every(isOnCityMap) };
 }

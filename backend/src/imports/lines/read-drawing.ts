@@ -12,12 +12,15 @@ function kmlInside(kmz: Buffer): Uint8Array {
   return kml;
 }
 
+function readText(text: string): Drawing {
+  if (/^[{[]/.test(text)) return readGeoJson(text);
+  if (/<(\w+:)?(gpx|kml)\b/.test(text)) return readGpxOrKml(text);
+  throw new ImportRefused({ reason: "not_a_route_file" });
+}
+
 export function readDrawing(bytes: Buffer): Drawing {
   checkFileSize(bytes.length);
-  const text = decodeText(isZip(bytes) ? kmlInside(bytes) : bytes).trim();
-  if (!/^[<{[]/.test(text)) throw new ImportRefused({ reason: "not_a_route_file" });
-
-  const drawing = text.startsWith("<") ? readGpxOrKml(text) : readGeoJson(text);
+  const drawing = readText(decodeText(isZip(bytes) ? kmlInside(bytes) : bytes).trim());
   if (drawing.lines.length === 0) throw new ImportRefused({ reason: "no_lines" });
   return drawing;
 }

@@ -1,5 +1,4 @@
 import { visitXml, type XmlElement } from "../files/xml.ts";
-import { ImportRefused } from "../refusal.ts";
 import { Drawing } from "./drawing.ts";
 
 const TITLED_TAGS = ["gpx", "metadata", "Document"];
@@ -21,7 +20,6 @@ export function readGpxOrKml(xml: string): Drawing {
 
   visitXml(xml, (element) => {
     const { tag, attributes, text, parent } = element;
-    if (!parent && tag !== "gpx" && tag !== "kml") throw new ImportRefused({ reason: "not_a_route_file" });
     if (!parent) return;
 
     switch (tag) {

@@ -22,14 +22,15 @@ export function describeSkip({ row, name, cause, value }: SkippedRow): string {
 
 /** The report as lines for a terminal. */
 export function describeReport({ rows, skipped, absent, lists, listId }: SpotImportReport): string[] {
-  const counts = IMPORT_OUTCOMES.map((outcome) => `${rows.filter((row) => row.outcome === outcome).length} ${outcome}`);
+  const counts = IMPORT_OUTCOMES.map((outcome) => `${rows[outcome].length} ${outcome}`);
+  const allRows = Object.values(rows).flat();
   const list = lists.find(({ id }) => id === listId);
   return [
     list ? `Read as a newer copy of list ${list.id} (${list.fileName}).` : "Read as a new list.",
     ...skipped.map(describeSkip),
     ...absent.map(({ id, name }) => `No longer in the file, and still published: ${name} (${id})`),
-    ...describeNote(rows, "swapped", "Latitude and longitude were the wrong way round, and are put right"),
-    ...describeNote(rows, "off_map", "Outside the city's map"),
-    `${rows.length} spots: ${counts.join(", ")}. ${skipped.length} skipped.`,
+    ...describeNote(allRows, "swapped", "Latitude and longitude were the wrong way round, and are put right"),
+    ...describeNote(allRows, "off_map", "Outside the city's map"),
+    `${allRows.length} spots: ${counts.join(", ")}. ${skipped.length} skipped.`,
   ];
 }

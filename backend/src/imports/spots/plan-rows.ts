@@ -1,13 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
-import { city } from "@machiayumi/contract";
+import { newContentId } from "@machiayumi/contract/admin/content";
 import type { ImportedRow, SpotImportOptions, SpotImportReport } from "@machiayumi/contract/admin/imports";
 import type { StoredContent } from "../../content/queries.ts";
 import type { ContentWrite } from "../../content/store.ts";
-import { newContentId } from "../new-id.ts";
-import { excerpt } from "../wording.ts";
+import { isOnCityMap } from "../bounds.ts";
 import type { ListEntry } from "./list-store.ts";
 import { changesBetween, mergeSpot, newSpot } from "./merge-spot.ts";
-import { isWithin } from "./read-position.ts";
 import type { ListedRow } from "./read-spot-list.ts";
 
 /** A spot as it is now, with what its list last said about it. */
@@ -18,11 +16,11 @@ interface Plan extends Pick<SpotImportReport, "rows"> {
   entries: ListEntry[];
 }
 
-function describeRow({ row, listing, swapped }: ListedRow) {
+function describeRow({ row, listing, swapped }: ListedRow, changes: ImportedRow["changes"]): ImportedRow {
   const notes: ImportedRow["notes"] = [];
   if (swapped) notes.push("swapped");
-  if (!isWithin(city.bounds, listing)) notes.push("off_map");
-  return { row, name: listing.name, lat: listing.lat, lng: listing.lng, notes };
+  if (!isOnCityMap(listing)) notes.push("off_map");
+  return { row, name: listing.name, lat: listing.lat, lng: listing.lng, changes, notes };
 }
 
 /** What each row does, and the least that must be written for it. */
@@ -31,7 +29,7 @@ export function planRows(
   { category, publish }: SpotImportOptions,
   now: number,
 ): Plan {
-  const plan: Plan = { rows: [], writes: [], entries: [] };
+  const plan: Plan = { rows: { new: [], updated: [], unchanged: [] }, writes: [], entries: [] };
   const updatedAt = new Date(now).toISOString();
 
   for (const listed of rows) {
@@ -43,17 +41,13 @@ export function planRows(
 
     if (!known) {
       plan.writes.push({ item: newSpot(spotId, listing, updatedAt), status: publish ? "published" : "draft" });
-      plan.rows.push({ ...describeRow(listed), outcome: "new", changes: [] });
+      plan.rows.new.push(describeRow(listed, []));
       continue;
     }
     const item = mergeSpot(known.item, known.listing, listing);
-    const changes = changesBetween(known.item, item).map(({ field, from, to }) => ({
-      field,
-      from: excerpt(from),
-      to: excerpt(to),
-    }));
+    const changes = changesBetween(known.item, item);
     if (changes.length > 0) plan.writes.push({ item, status: known.status });
-    plan.rows.push({ ...describeRow(listed), outcome: changes.length > 0 ? "updated" : "unchanged", changes });
+    plan.rows[changes.length > 0 ? "updated" : "unchanged"].push(describeRow(listed, changes));
   }
   return plan;
 }

@@ -1,9 +1,9 @@
 import { tidyLine, type LatLng } from "@machiayumi/contract";
 import type { SkippedRow } from "@machiayumi/contract/admin/imports";
+import { isInJapan } from "../bounds.ts";
 
 type PositionReading = { position: LatLng; swapped: boolean } | { cause: SkippedRow["cause"] };
 
-const JAPAN = { south: 20, north: 46, west: 122, east: 154 };
 const LONGEST_POSITION = 100;
 
 /** Hemisphere letters, a stray comma, and the marks that make a spreadsheet keep a number as text: '35.1 and ="35.1". */
@@ -14,10 +14,6 @@ const DEGREES_MINUTES_SECONDS = [
   /^(\d+) ?[°度] ?(\d\d?(?:\.\d+)?) ?['′’分]$/,
   /^(\d+)\.(\d\d?)\.(\d\d?(?:\.\d+)?)$/,
 ];
-
-export function isWithin(bounds: typeof JAPAN, { lat, lng }: LatLng): boolean {
-  return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
-}
 
 function readDegrees(cell: string): number | undefined {
   if (cell.length > LONGEST_POSITION) return undefined;
@@ -45,7 +41,7 @@ export function readPosition(latCell: string, lngCell: string): PositionReading 
 
   // All of Japan's longitudes are greater than all of its latitudes, so the order is never in doubt.
   const position = { lat: withoutNoise(Math.min(first, second)), lng: withoutNoise(Math.max(first, second)) };
-  return isWithin(JAPAN, position) ? { position, swapped: first > second } : { cause: "outside_japan" };
+  return isInJapan(position) ? { position, swapped: first > second } : { cause: "outside_japan" };
 }
 
 /** Reads a cell that holds both numbers, such as "35.68, 139.76" or "POINT (139.76 35.68)". */

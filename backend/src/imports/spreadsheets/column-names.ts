@@ -1,7 +1,5 @@
 import { tidyLine } from "@machiayumi/contract";
-import { SPOT_COLUMNS, type SpotColumn } from "@machiayumi/contract/admin/imports";
-
-export const REQUIRED_COLUMNS: readonly SpotColumn[] = ["name", "lat", "lng"];
+import { REQUIRED_COLUMNS, SPOT_COLUMNS, type SpotColumn } from "@machiayumi/contract/admin/imports";
 
 const LONGEST_LABEL = 80;
 const BRACKETED_NOTE = /[([【〔<〈《][^)\]】〕>〉》]*[)\]】〕>〉》]|※.+/g;

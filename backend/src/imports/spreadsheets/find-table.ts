@@ -1,12 +1,13 @@
 import {
   IMPORT_LIMITS,
+  REQUIRED_COLUMNS,
   type Refusal,
   type SpotImportOptions,
   type TableLayout,
 } from "@machiayumi/contract/admin/imports";
 import { ImportRefused } from "../refusal.ts";
 import { excerpt } from "../wording.ts";
-import { headerScore, REQUIRED_COLUMNS } from "./column-names.ts";
+import { headerScore } from "./column-names.ts";
 import { mapColumns } from "./map-columns.ts";
 import type { Row, Sheet } from "./sheet.ts";
 

@@ -1,4 +1,5 @@
 import {
+  REQUIRED_COLUMNS,
   SPOT_COLUMNS,
   type ColumnMapping,
   type Refusal,
@@ -7,7 +8,7 @@ import {
 } from "@machiayumi/contract/admin/imports";
 import { ImportRefused } from "../refusal.ts";
 import { excerpt } from "../wording.ts";
-import { isOldDatum, meaningsOf, REQUIRED_COLUMNS } from "./column-names.ts";
+import { isOldDatum, meaningsOf } from "./column-names.ts";
 import type { Row } from "./sheet.ts";
 
 type Headings = TableLayout["headings"];

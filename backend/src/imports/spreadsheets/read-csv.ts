@@ -19,7 +19,6 @@ function findDelimiter(text: string): string | undefined {
 
 export function readCsv(text: string): Sheet {
   const sheet: Sheet = { name: "", hidden: false, rows: [] };
-  let rowNumber = 1;
   try {
     parse(text, {
       delimiter: findDelimiter(text),
@@ -28,15 +27,15 @@ export function readCsv(text: string): Sheet {
       ltrim: true,
       relax_quotes: true,
       relax_column_count: true,
-      on_record: (cells) => {
-        addRow(sheet, rowNumber, cells);
-        rowNumber += 1;
+      skip_empty_lines: true,
+      on_record: (cells, { records, empty_lines }) => {
+        addRow(sheet, records + empty_lines, cells);
         return null;
       },
     });
   } catch (error) {
-    const unclosed = error instanceof CsvError && error.code === "CSV_QUOTE_NOT_CLOSED";
-    throw unclosed ? new ImportRefused({ reason: "unclosed_quote", at: rowNumber }) : asRefusal(error);
+    if (!(error instanceof CsvError && error.code === "CSV_QUOTE_NOT_CLOSED")) throw asRefusal(error);
+    throw new ImportRefused({ reason: "unclosed_quote", at: Number(error.records) + Number(error.empty_lines) + 1 });
   }
   return sheet;
 }

@@ -15,6 +15,8 @@ export interface Sheet {
 }
 
 const MOST_ROWS_WITH_HEADER = IMPORT_LIMITS.rows + IMPORT_LIMITS.headerRow;
+/** Excel can save blank rows all the way down to here. */
+const LAST_SPREADSHEET_ROW = 1_048_576;
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const LINE_BREAK = /\r\n?|[\v\f]/g;
 
@@ -26,12 +28,11 @@ function cleanCell(cell: string): string {
 export function addRow(sheet: Sheet, number: number, rawCells: string[]): void {
   const cleaned = rawCells.map(cleanCell);
   const width = cleaned.findLastIndex(Boolean) + 1;
-  if (width === 0) return;
   if (width > IMPORT_LIMITS.columns) {
     throw new ImportRefused({ reason: "too_many_columns", at: number, limit: IMPORT_LIMITS.columns });
   }
-  if (sheet.rows.length === MOST_ROWS_WITH_HEADER) {
+  if (width > 0) sheet.rows.push({ number, cells: cleaned.slice(0, width) });
+  if (sheet.rows.length > MOST_ROWS_WITH_HEADER || number > LAST_SPREADSHEET_ROW) {
     throw new ImportRefused({ reason: "too_many_rows", limit: IMPORT_LIMITS.rows });
   }
-  sheet.rows.push({ number, cells: cleaned.slice(0, width) });
 }

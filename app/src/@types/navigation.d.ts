@@ -1,0 +1,7 @@
+import type { StackParams } from "@/constants/routes";
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,62 @@
+import { CATEGORY_COLORS } from "@machiayumi/contract";
+
+export const LIGHT_COLORS = {
+  primary: "#23406E",
+  onPrimary: "#FFFFFF",
+  primaryTint: "#DDE5F6",
+  accent: "#B8401F",
+  onAccent: "#FFFFFF",
+  accentTint: "#FDEDE6",
+  ground: "#F4F2ED",
+  panel: "#FFFFFF",
+  sunken: "#E8E5DD",
+  line: "#D9D5CA",
+  text: "#1C2230",
+  quiet: "#565C69",
+  success: "#266B42",
+  successTint: "#E1F1E6",
+  caution: "#5C4400",
+  cautionTint: "#FDEFCB",
+  hero: "#23406E",
+  onHero: "#FFFFFF",
+  onHeroQuiet: "#D5DEEF",
+  heroBar: "#8395B5",
+  heroAccent: "#FFB59C",
+  gold: "#E8BF53",
+  silver: "#C6CBD4",
+  bronze: "#DDA47C",
+  onMedal: "#1C2230",
+  /** Behind photos and the camera, in both themes. */
+  night: "#0B0E14",
+  scrim: "rgba(11, 14, 20, 0.6)",
+  ...CATEGORY_COLORS,
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  ...LIGHT_COLORS,
+  primary: "#A9C3F5",
+  onPrimary: "#10203D",
+  primaryTint: "#24324D",
+  accent: "#FF9E7D",
+  onAccent: "#3D1204",
+  accentTint: "#3C251F",
+  ground: "#10141C",
+  panel: "#1B212D",
+  sunken: "#283040",
+  line: "#3A4356",
+  text: "#EEF0F5",
+  quiet: "#AEB5C4",
+  success: "#86D3A3",
+  successTint: "#1B3326",
+  caution: "#F5DC9A",
+  cautionTint: "#382F16",
+  hero: "#263C66",
+  facility: "#93BBF2",
+  tourism: "#86D3A3",
+  heritage: "#E2AE8E",
+  mileageShop: "#FF9E7D",
+  arSpot: "#C7A9F0",
+};

@@ -1,0 +1,30 @@
+import {
+  Accuracy,
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  watchPositionAsync,
+  type LocationObject,
+} from "expo-location";
+import { logFailure } from "@/utils/errors";
+import type { Fix, LocationService } from ".";
+
+export function fixOf({ coords, timestamp }: LocationObject): Fix {
+  // iOS marks an invalid position with a negative accuracy.
+  const accuracyM = coords.accuracy === null || coords.accuracy < 0 ? Infinity : coords.accuracy;
+  return { lat: coords.latitude, lng: coords.longitude, t: timestamp, accuracyM };
+}
+
+// Without a distance of 0, Android reports nothing until the phone has moved 25 m.
+const WATCH_OPTIONS = { accuracy: Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 };
+
+export const phoneLocation: LocationService = {
+  watch(listener) {
+    const started = watchPositionAsync(WATCH_OPTIONS, (location) => listener(fixOf(location))).catch(logFailure);
+    return () => void started.then((subscription) => subscription?.remove());
+  },
+  async precision() {
+    if (!(await hasServicesEnabledAsync())) return "off";
+    const { ios, android } = await getForegroundPermissionsAsync();
+    return ios?.accuracy === "reduced" || android?.accuracy === "coarse" ? "approximate" : "precise";
+  },
+};

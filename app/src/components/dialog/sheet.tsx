@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import Animated, { SlideInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Text } from "@/components/display/text";
+import { IconButton } from "@/components/form/icon-button";
+import { Row } from "@/components/layout/row";
+import { GUTTER, PANEL_INSET, RADIUS } from "@/constants/layout";
+import { useColors } from "@/hooks/display/use-colors";
+import { Overlay } from "./overlay";
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay onClose={onClose} style={[styles.bottom, { paddingTop: top + 2 * GUTTER }]}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        entering={SlideInDown.duration(220)}
+        style={[styles.sheet, { backgroundColor: colors.panel }]}
+      >
+        <Row style={styles.head}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.body, { paddingBottom: PANEL_INSET + bottom }]}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottom: { justifyContent: "flex-end" },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  head: { paddingLeft: PANEL_INSET, paddingRight: 4, paddingVertical: 6 },
+  title: { flex: 1 },
+  body: { paddingHorizontal: PANEL_INSET, gap: GUTTER },
+});

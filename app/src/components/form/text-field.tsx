@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { Text } from "@/components/display/text";
+import { RADIUS } from "@/constants/layout";
+import { FONTS } from "@/constants/typography";
+import { useColors } from "@/hooks/display/use-colors";
+
+interface Props<Values extends FieldValues> extends TextInputProps {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+  /** Schemas give their errors as codes; this puts one into words. */
+  errorText: (code: string) => string;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  errorText,
+  ...input
+}: Props<Values>) {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  const error = fieldState.error?.message && errorText(fieldState.error.message);
+  const restingBorder = focused ? colors.primary : colors.quiet;
+
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="strong">
+        {label}
+      </Text>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur();
+        }}
+        placeholderTextColor={colors.quiet}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          { color: colors.text, backgroundColor: colors.panel, borderColor: error ? colors.accent : restingBorder },
+        ]}
+        {...input}
+      />
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="label" color="accent">
+          {error}
+        </Text>
+      ) : null}
+      {hint ? (
+        <Text variant="caption" color="quiet">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: 52,
+    padding: 12,
+    borderWidth: 1.5,
+    borderRadius: RADIUS,
+    fontFamily: FONTS.regular,
+    fontSize: 18,
+  },
+  multiline: { minHeight: 96, verticalAlign: "top" },
+});

@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Sheet } from "@/components/dialog/sheet";
+import { Button } from "@/components/form/button";
+import { ProfileControls } from "@/components/profile/profile-controls";
+import { TOUCH_TARGET } from "@/constants/layout";
+
+export function ParticipationButton() {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button kind="plain" label={t("ranking.participation")} onPress={() => setOpen(true)} style={styles.button} />
+      {open && (
+        <Sheet title={t("ranking.participation")} onClose={() => setOpen(false)}>
+          <ProfileControls />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: TOUCH_TARGET, maxWidth: "42%", paddingVertical: 0, paddingHorizontal: 10 },
+});

@@ -1,0 +1,24 @@
+import { useQuery } from "@tanstack/react-query";
+import { QUERY_KEYS } from "@/constants/query-keys";
+import type { Sql, Table } from "@/services/database";
+import type { StoredValue } from "@/storage/stored-values";
+import { SessionEndedError } from "@/utils/errors";
+import { useSession } from "./use-session";
+
+/**
+ * Reads from SQLite, and again whenever `table` is written. `key` tells this read from the table's others. The result
+ * is undefined only for the moment that the first read takes.
+ */
+export function useStored<Data>(table: Table, key: readonly unknown[], read: (sql: Sql) => Promise<Data>) {
+  const { db } = useSession();
+  return useQuery({
+    queryKey: QUERY_KEYS.tableRead(table, key),
+    queryFn: () => read(db),
+    staleTime: Infinity,
+    throwOnError: (error) => !(error instanceof SessionEndedError),
+  }).data;
+}
+
+export function useStoredValue<Value>(value: StoredValue<Value>) {
+  return useStored("stored_values", [value.key], value.get);
+}

@@ -53,6 +53,7 @@ export default defineConfig(
       "@typescript-eslint/no-confusing-void-expression": ["error", { ignoreArrowShorthand: true }],
       "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }],
       "@typescript-eslint/switch-exhaustiveness-check": ["error", { considerDefaultExhaustiveForUnions: true }],
+      "@typescript-eslint/no-empty-object-type": ["error", { allowInterfaces: "with-single-extends" }],
       // An async function with no await is how a promise-returning interface is met.
       "@typescript-eslint/require-await": "off",
     },
@@ -115,7 +116,7 @@ export default defineConfig(
     rules: { "no-restricted-imports": ["error", { patterns: [neverShipped, phoneAdapters, react] }] },
   },
   {
-    files: ["app/**/__tests__/**"],
+    files: ["app/**/__tests__/**", "app/jest.setup.js"],
     extends: [jest.configs["flat/recommended"]],
   },
   {

@@ -1,0 +1,14 @@
+import { configure } from "@testing-library/react-native";
+
+// There is no second runtime here. This is the library's own stand-in for it.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+
+// Node has these and Hermes does not, so code that needs one must fail here too.
+delete Array.prototype.toSorted;
+delete globalThis.crypto;
+for (const name of ["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat", "DisplayNames", "Locale"]) {
+  delete Intl[name];
+}
+
+// A test that passes never waits this long; a busy machine may need it.
+configure({ asyncUtilTimeout: 20_000 });

@@ -1,0 +1,5 @@
+import "expo-sqlite/localStorage/install";
+import { registerRootComponent } from "expo";
+import { Preview } from "./preview/preview";
+
+registerRootComponent(Preview);

@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet } from "react-native";
+import { NetworkControls } from "./controls/network-controls";
+import { PermissionControls } from "./controls/permission-controls";
+import { PositionControls } from "./controls/position-controls";
+import { StepControls } from "./controls/step-controls";
+import { TimeControls } from "./controls/time-controls";
+import { WalkerControls } from "./controls/walker-controls";
+import { Note } from "./kit";
+
+export function ControlPanel() {
+  return (
+    <ScrollView testID="controls" contentContainerStyle={styles.sections}>
+      <Note>These controls stand in for the phone's sensors and settings. The server and the databases are real.</Note>
+      <WalkerControls />
+      <StepControls />
+      <PositionControls />
+      <TimeControls />
+      <NetworkControls />
+      <PermissionControls />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ sections: { gap: 8, padding: 12 } });

@@ -1,0 +1,62 @@
+import type { Language } from "@machiayumi/contract";
+import type { Credentials } from "@machiayumi/contract/admin/editors";
+import { TEST_EDITOR } from "@machiayumi/dev/sample-town/editors.ts";
+import { expect, type Page } from "@playwright/test";
+import { en } from "../../web/src/app/locales/en.ts";
+import { ja } from "../../web/src/app/locales/ja.ts";
+import { OFFICE_URL } from "./addresses.ts";
+import { test as base } from "./fixtures.ts";
+
+/** The back office in one tab. `texts` are its texts in the test's language. */
+function officeIn(page: Page, url: string, language: Language) {
+  const texts = { ja, en }[language];
+  const dialog = page.getByRole("dialog").last();
+  const field = (label: string) => page.getByRole("textbox", { name: label, exact: true });
+  const press = (name: string) => page.getByRole("button", { name, exact: true }).click();
+  const follow = (name: string) => page.getByRole("link", { name }).first().click();
+  const text = (wanted: string) => page.getByText(wanted).first();
+  const goTo = (path: string) => page.goto(url + path);
+
+  async function signIn({ email, password }: Credentials = TEST_EDITOR) {
+    await field(texts.signIn.email).fill(email);
+    await field(texts.signIn.password).fill(password);
+    await press(texts.signIn.submit);
+  }
+
+  /** Signs in as the test editor, at an address below /admin. */
+  async function open(path: string) {
+    await goTo(path);
+    await signIn();
+    await expect(page.locator("#main")).toBeVisible();
+  }
+
+  /** Presses a button, and then the button of the same name in its question. */
+  async function confirm(name: string) {
+    await press(name);
+    await dialog.getByRole("button", { name, exact: true }).click();
+  }
+
+  return { page, texts, dialog, field, press, follow, text, goTo, signIn, open, confirm };
+}
+
+export type Office = ReturnType<typeof officeIn>;
+
+/** `office` is a tab of its own, so a test can use `app` beside it. `otherTab` shares its session. */
+export const test = base.extend<{ officeUrl: string; office: Office; otherTab: Office }>({
+  officeUrl: [OFFICE_URL, { option: true }],
+  async office({ context, officeUrl, language }, use) {
+    const faults: string[] = [];
+    const page = await context.newPage();
+    await page.addInitScript((chosen) => localStorage.setItem("machiayumi.language", chosen), language);
+    page.on("pageerror", (error) => faults.push(error.message));
+    page.on("console", (message) => {
+      if (message.text().includes("Content Security Policy")) faults.push(message.text());
+    });
+    await use(officeIn(page, officeUrl, language));
+    expect(faults).toEqual([]);
+  },
+  otherTab: async ({ context, officeUrl, language }, use) =>
+    use(officeIn(await context.newPage(), officeUrl, language)),
+});
+
+export { expect };

@@ -48,7 +48,7 @@ describe("however a list is reordered, added to, renumbered, renamed and moved",
     );
   });
 
-  it("it is known under a new file name, beside another list with its ids and that name", () => {
+  it("the list is known under a new file name, beside another list with its ids and that name", () => {
     fc.assert(
       fc.property(copies, ({ earlier, later }) => {
         const other = earlier.map((listing) => ({ ...listing, name: `${listing.key}号墳`, lng: 130.401 }));
@@ -59,6 +59,14 @@ describe("however a list is reordered, added to, renumbered, renamed and moved",
         expect(recogniseList(lists, { ...source, fileName: "new.csv" }, traits(later)).id).toBe(2);
       }),
     );
+  });
+});
+
+describe("a long list without ids", () => {
+  it("is known by its names when every position has been corrected", () => {
+    const earlier = Array.from({ length: 10 }, (_, key) => NUMBERINGS.blank(place(key)));
+    const list = { ...source, entries: entriesOf(earlier) };
+    expect(recogniseList([list], source, traits(earlier.flatMap(CHANGES.moved)))).toBe(list);
   });
 });
 

@@ -1,0 +1,63 @@
+import { LINE_JOIN_M, type RoutePreview } from "@machiayumi/contract/admin/imports";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Choice } from "@/components/form/controls";
+import { CityMap } from "@/components/map/city-map";
+import { MapLine } from "@/components/map/map-line";
+import { Panel } from "@/components/panel";
+import { useFormat } from "@/hooks/use-format";
+
+interface Props {
+  preview: RoutePreview;
+  chosen: number[];
+  onChoose: (numbers: number[]) => void;
+}
+
+export function LinesPanel({ preview: { lines }, chosen, onChoose }: Props) {
+  const { t } = useTranslation("translation", { keyPrefix: "imports.route.lines" });
+  const format = useFormat();
+  const points = useMemo(() => lines.flatMap(({ polyline }) => polyline.map(([lat, lng]) => ({ lat, lng }))), [lines]);
+  const layerIds = lines.map((_, index) => `line-${index + 1}`);
+  const hasSeveral = lines.length > 1;
+
+  function toggle(number: number) {
+    onChoose(chosen.includes(number) ? chosen.filter((each) => each !== number) : [...chosen, number]);
+  }
+
+  return (
+    <Panel
+      title={t("title")}
+      description={hasSeveral ? t("several", { total: lines.length, gap: LINE_JOIN_M }) : t("sole")}
+    >
+      {hasSeveral && (
+        <div
+          role="group"
+          aria-label={t("title")}
+          className="-m-1 grid max-h-56 gap-x-6 overflow-y-auto p-1 wrap-anywhere sm:grid-cols-2"
+        >
+          {lines.map(({ name, lengthM }, index) => (
+            <Choice
+              key={layerIds[index]}
+              type="checkbox"
+              label={t("line", { number: index + 1, name: name || t("unnamed"), length: format.distance(lengthM) })}
+              checked={chosen.includes(index + 1)}
+              onChange={() => toggle(index + 1)}
+            />
+          ))}
+        </div>
+      )}
+      <CityMap
+        label={t("map")}
+        frame={points}
+        interactiveLayerIds={hasSeveral ? layerIds : []}
+        onClick={({ features }) => {
+          if (features?.[0]) toggle(layerIds.indexOf(features[0].layer.id) + 1);
+        }}
+      >
+        {layerIds.map((id, index) => (
+          <MapLine key={id} id={id} polyline={lines[index]?.polyline ?? []} muted={!chosen.includes(index + 1)} />
+        ))}
+      </CityMap>
+    </Panel>
+  );
+}

@@ -3,21 +3,13 @@ import { sql } from "kysely";
 import type { Database } from "../database/database.ts";
 import type { Board, Contender } from "./standings.ts";
 
-/** The rows with each walker's `steps` in a period, ending in a WHERE clause that can be added to. */
-function totalsOf(period: Period, from: CityDate) {
-  return period === "day"
-    ? sql`daily_steps where date = ${from} and steps > 0`
-    : sql`period_totals where period = ${period} and starts_on = ${from} and steps > 0`;
-}
-
 /** The walker's total at this moment. Undefined when they take no rank. */
 export async function findContender(database: Database, walkerId: string, period: Period, from: CityDate) {
-  const { rows } = await sql<{ steps: number; nickname: string | null }>`
-    select steps, (select nickname from walkers where id = walker_id and is_ranked)
-    from ${totalsOf(period, from)} and walker_id = ${walkerId}
+  const { rows } = await sql<{ rankedAs: string | null; total: number | null }>`
+    select ranked_as, total from find_contender(${walkerId}, ${period}, ${from})
   `.execute(database);
-  const [row] = rows;
-  return row?.nickname ? { walkerId, nickname: row.nickname, steps: row.steps } : undefined;
+  const [found] = rows;
+  return found?.rankedAs && found.total ? { walkerId, nickname: found.rankedAs, steps: found.total } : undefined;
 }
 
 function unpackScores(packed: Buffer): Int32Array {
@@ -26,8 +18,12 @@ function unpackScores(packed: Buffer): Int32Array {
 }
 
 export function readBoard(database: Database, period: Period, from: CityDate): Promise<Board> {
+  const totals =
+    period === "day"
+      ? sql`daily_steps where date = ${from}`
+      : sql`period_totals where period = ${period} and starts_on = ${from}`;
   const rankedTotals = sql`
-    ${totalsOf(period, from)} and not exists (select from walkers where id = walker_id and not is_ranked)
+    ${totals} and steps > 0 and not exists (select from walkers where id = walker_id and not is_ranked)
   `;
   // One spare keeps the list full when the caller drops out of it.
   const leaderCount = RANKING_LIST_LENGTH + 1;

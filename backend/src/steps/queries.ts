@@ -8,20 +8,12 @@ export interface WalkerDay extends DaySteps {
   source: StepSource;
 }
 
-/**
- * Keeps the larger of the stored and the given count, and returns it. Returns undefined for an unknown walker.
- * Locking the walker's row first makes an upload and a deletion take turns.
- */
+/** Keeps the larger of the stored and the given count, and returns it. Returns null for an unknown walker. */
 export async function raiseDay(database: Database, { walkerId, date, steps, source }: WalkerDay) {
-  const { rows } = await sql<DaySteps>`
-    insert into daily_steps as stored (walker_id, date, steps, source)
-    select id, ${date}, ${steps}, ${source} from walkers where id = ${walkerId} for key share
-    on conflict (walker_id, date) do update
-      set steps = greatest(stored.steps, excluded.steps),
-          source = case when excluded.steps > stored.steps then excluded.source else stored.source end
-    returning date, steps
+  const { rows } = await sql<{ kept: number | null }>`
+    select raise_day(${walkerId}, ${date}, ${steps}, ${source}) as kept
   `.execute(database);
-  return rows[0];
+  return rows[0]?.kept ?? null;
 }
 
 /** Oldest first. */

@@ -18,11 +18,11 @@ export async function recordSteps(database: Database, day: WalkerDay, now: numbe
   }
 
   // One statement does it for a known walker. Only a first write needs the transaction.
-  const stored =
+  const steps =
     (await raiseDay(database, day)) ??
     (await writeAsWalker(database, day.walkerId, now, (transaction) => raiseDay(transaction, day)));
-  if (!stored) throw new Error("The walker is missing inside their own write.");
+  if (steps === null) throw new Error("The walker is missing inside their own write.");
 
   await flagIfWeekIsHeavy(database, day, now);
-  return stored;
+  return { date: day.date, steps };
 }

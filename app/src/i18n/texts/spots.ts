@@ -14,6 +14,7 @@ export const spots = defineTexts({
     showDistance: "ここからの距離を表示",
     needsLocation: "位置情報をオンにすると、ここからの距離がわかります。",
     showOnMap: "マップで見る",
+    mapFailed: "地図を表示できませんでした。端末の空き容量を確かめてください。",
   },
   en: {
     categories: {
@@ -28,5 +29,6 @@ export const spots = defineTexts({
     showDistance: "Show distance from me",
     needsLocation: "Turn location on to see how far away this is.",
     showOnMap: "Show on map",
+    mapFailed: "The map could not be drawn. Check that the phone has free space.",
   },
 });

@@ -3,6 +3,7 @@ export * from "./campaigns.ts";
 export * from "./city.ts";
 export * from "./content.ts";
 export * from "./device.ts";
+export * from "./entry-fields.ts";
 export * from "./geo.ts";
 export * from "./limits.ts";
 export * from "./nickname.ts";

@@ -36,7 +36,12 @@ function officeIn(page: Page, url: string, language: Language) {
     await dialog.getByRole("button", { name, exact: true }).click();
   }
 
-  return { page, texts, dialog, field, press, follow, text, goTo, signIn, open, confirm };
+  async function chooseInAccountMenu(name: string) {
+    await page.getByRole("complementary").getByRole("button").click();
+    await page.getByRole("menuitem", { name }).click();
+  }
+
+  return { page, texts, dialog, field, press, follow, text, goTo, signIn, open, confirm, chooseInAccountMenu };
 }
 
 export type Office = ReturnType<typeof officeIn>;

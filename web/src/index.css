@@ -51,6 +51,7 @@
 
   body {
     @apply bg-ground text-ink leading-relaxed antialiased;
+    line-break: strict;
   }
 
   :focus-visible {

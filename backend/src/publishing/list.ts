@@ -15,7 +15,7 @@ const ORDER: Record<ContentKind, Expression<unknown>> = {
   routes: latestFirst,
   arAssets: latestFirst,
   milestones: sql`item -> 'thresholdSteps'`,
-  notices: sql`visible_from desc`,
+  notices: sql`status = 'draft' desc, visible_from desc`,
   campaigns: sql`item ->> 'startsAt' desc`,
 };
 

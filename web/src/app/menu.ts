@@ -1,6 +1,6 @@
 import { CONTENT_KINDS } from "@machiayumi/contract";
 import type { ParseKeys } from "i18next";
-import { ScrollText, Users, type LucideIcon } from "lucide-react";
+import { FileSpreadsheet, FileUp, ScrollText, Users, type LucideIcon } from "lucide-react";
 import { KIND_ICONS } from "@/config/icons";
 import { paths } from "@/config/paths";
 
@@ -17,6 +17,13 @@ export const MENU: MenuGroup[] = [
       label: `kinds.${kind}`,
       icon: KIND_ICONS[kind],
     })),
+  },
+  {
+    label: "shell.groups.imports",
+    items: [
+      { to: paths.importSpots, label: "imports.spots.title", icon: FileSpreadsheet },
+      { to: paths.importRoute, label: "imports.route.title", icon: FileUp },
+    ],
   },
   {
     label: "shell.groups.administration",

@@ -30,6 +30,11 @@ function contentPages(kind: ContentKind): RouteObject[] {
 export const pages: RouteObject[] = [
   { path: paths.home, element: <Navigate replace to={paths.contentList("spots")} /> },
   ...CONTENT_KINDS.flatMap(contentPages),
+  page(paths.importSpots, async () => (await import("@/features/imports/components/spot-import-page")).SpotImportPage),
+  page(
+    paths.importRoute,
+    async () => (await import("@/features/imports/components/route-import-page")).RouteImportPage,
+  ),
   page(paths.editors, async () => (await import("@/features/editors/components/editors-page")).EditorsPage),
   page(paths.password, async () => (await import("@/features/editors/components/password-page")).PasswordPage),
   page(paths.audit, async () => (await import("@/features/audit/components/audit-page")).AuditPage),

@@ -8,6 +8,8 @@ export const paths = {
   contentList,
   newContent: (kind: ContentKind) => `${contentList(kind)}/new`,
   editContent: (kind: ContentKind, id: string) => `${contentList(kind)}/${id}/edit`,
+  importSpots: "/imports/spots",
+  importRoute: "/imports/route",
   editors: "/editors",
   audit: "/audit",
   password: "/password",

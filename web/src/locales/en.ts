@@ -65,7 +65,7 @@ export const en: typeof ja = {
     language: "Language",
     theme: "Colours",
     themes: { system: "Match this device", light: "Light", dark: "Dark" },
-    groups: { operations: "Operations", content: "Content", administration: "Administration" },
+    groups: { operations: "Operations", content: "Content", imports: "Import", administration: "Administration" },
     notFound: "There is no such page",
     notFoundHint: "Check the address, or pick a page from the menu.",
     home: "Back to the start",

@@ -63,7 +63,7 @@ export const ja = {
     language: "表示言語",
     theme: "配色",
     themes: { system: "端末に合わせる", light: "ライト", dark: "ダーク" },
-    groups: { operations: "運営", content: "コンテンツ", administration: "管理" },
+    groups: { operations: "運営", content: "コンテンツ", imports: "取り込み", administration: "管理" },
     notFound: "ページが見つかりません",
     notFoundHint: "アドレスをお確かめのうえ、メニューからお進みください。",
     home: "トップへ戻る",

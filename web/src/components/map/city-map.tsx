@@ -41,6 +41,7 @@ export function CityMap({ label, frame = [], className, children, ...map }: Prop
   const style = useMemo(() => baseStyle({ tilesUrl: TILES_URL, scheme, language }), [scheme, language]);
   const [mapLibre] = useState(loadMapLibre);
   const [bounds] = useState(() => boundsOf(frame));
+  const [isDrawn, setIsDrawn] = useState(false);
   const [cannotStart, setCannotStart] = useState(false);
 
   // Only the error of a map that could not be made, for want of WebGL, comes with no map.
@@ -51,7 +52,10 @@ export function CityMap({ label, frame = [], className, children, ...map }: Prop
 
   if (cannotStart) return <Callout tone="caution">{t("map.unavailable")}</Callout>;
   return (
-    <div className={cn("isolate h-112 max-h-[70dvh] overflow-hidden rounded-lg bg-sunken text-black", className)}>
+    <div
+      aria-busy={!isDrawn}
+      className={cn("isolate h-112 max-h-[70dvh] overflow-hidden rounded-lg bg-sunken text-black", className)}
+    >
       <Map
         mapLib={mapLibre}
         mapStyle={style}
@@ -71,6 +75,7 @@ export function CityMap({ label, frame = [], className, children, ...map }: Prop
           "CooperativeGesturesHandler.MobileHelpText": t("map.scrollTouch"),
         }}
         attributionControl={{ compact: false }}
+        onIdle={() => setIsDrawn(true)}
         onError={handleError}
         {...map}
       >

@@ -23,6 +23,11 @@ export function useRouteDrawing() {
     onChange(next);
   }
 
+  function insert(index: number, point: Polyline[number]) {
+    change(polyline.toSpliced(index, 0, point));
+    select(index);
+  }
+
   return {
     polyline,
     selected: Math.min(wanted, polyline.length - 1),
@@ -32,10 +37,13 @@ export function useRouteDrawing() {
       onChange(earlier.at(-1));
       setEarlier(earlier.slice(0, -1));
     },
-    insert: (index: number, place: LatLng) => {
-      change(polyline.toSpliced(index, 0, pointAt(place)));
-      select(index);
+    append: (place: LatLng) => insert(polyline.length, pointAt(place)),
+    /** Puts a point halfway to the next one. */
+    splitAfter: (index: number) => {
+      const [from, to] = polyline.slice(index, index + 2);
+      if (from && to) insert(index + 1, pointAt({ lat: (from[0] + to[0]) / 2, lng: (from[1] + to[1]) / 2 }));
     },
+    returnToStart: () => change([...polyline, ...polyline.slice(0, 1)]),
     move: (index: number, place: LatLng) => change(polyline.with(index, pointAt(place))),
     /** A whole drag is one step to undo. */
     startDrag: (index: number) => {

@@ -36,6 +36,7 @@ export const en: typeof ja = {
   statuses: { published: "Published", scheduled: "Scheduled", draft: "Draft", withdrawn: "Withdrawn" },
   list: {
     search: "Search by name",
+    import: "Import a file",
     status: "Status",
     all: "All",
     allCategories: "All categories",
@@ -134,8 +135,10 @@ export const en: typeof ja = {
     outside: "This position is outside the city's map. Check the latitude and longitude.",
   },
   route: {
-    hint: "Click the map in walking order. Drag a point to move it, or click the line to put a point in between.",
+    hint: "Click the map in walking order. Drag a point to move it.",
     undo: "Undo",
+    returnToStart: "Join to the start",
+    splitAfter: "Add a point between this and the next",
     reverse: "Reverse",
     clear: "Clear",
     start: "Start",

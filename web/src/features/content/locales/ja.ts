@@ -34,6 +34,7 @@ export const ja = {
   statuses: { published: "公開中", scheduled: "公開予約", draft: "下書き", withdrawn: "公開停止" },
   list: {
     search: "名称で検索",
+    import: "ファイルから取り込む",
     status: "状態",
     all: "すべて",
     allCategories: "すべての分類",
@@ -132,8 +133,10 @@ export const ja = {
     outside: "この位置は市の地図の範囲外です。緯度と経度をお確かめください。",
   },
   route: {
-    hint: "歩く順に地図をクリックします。点はドラッグで動かせ、線の上をクリックすると間に点が入ります。",
+    hint: "歩く順に地図をクリックします。置いた地点はドラッグで動かせます。",
     undo: "元に戻す",
+    returnToStart: "スタートにつなぐ",
+    splitAfter: "次の地点との間に地点を追加",
     reverse: "逆回りにする",
     clear: "すべて消す",
     start: "スタート",

@@ -18,7 +18,7 @@ export function SignInPage() {
       <header className="flex flex-col bg-brand text-white">
         <div className="p-4 lg:p-12">
           <Brand />
-          <div className="mt-[10vh] max-w-lg max-lg:hidden">
+          <div className="mt-[10vh] max-w-lg [word-break:auto-phrase] max-lg:hidden">
             <p className="text-4xl leading-snug font-bold">{t("signIn.tagline")}</p>
             <p className="mt-4 text-lg leading-relaxed text-on-brand-quiet">{t("signIn.introduction")}</p>
           </div>

@@ -29,7 +29,7 @@ export function ActionBar({ editing }: { editing: ItemEditing }) {
   }
 
   return (
-    <div className="bottom-3 z-20 flex flex-col gap-3 rounded-lg border border-sunken bg-panel p-3 shadow-lg sm:sticky">
+    <div className="bottom-0 z-20 flex flex-col gap-3 rounded-lg border border-sunken bg-panel p-3 shadow-[0_0_1rem] shadow-black/15 sm:sticky">
       {Object.keys(errors).length > 0 && <Callout tone="danger">{t("content.editor.invalid")}</Callout>}
       {error && <Refusal error={error} />}
       <div className="flex flex-wrap items-center justify-end gap-2">

@@ -1,6 +1,6 @@
 import { measureRoute } from "@machiayumi/contract/admin/content";
 import type { MapRef } from "@vis.gl/react-maplibre";
-import { ArrowLeftRight, Eraser, Undo2 } from "lucide-react";
+import { ArrowLeftRight, Eraser, Flag, Undo2 } from "lucide-react";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
@@ -31,6 +31,9 @@ export function PathPanel() {
         <>
           <Button icon={Undo2} disabled={!drawing.canUndo} onClick={drawing.undo}>
             {t("content.route.undo")}
+          </Button>
+          <Button icon={Flag} disabled={!isLine} onClick={drawing.returnToStart}>
+            {t("content.route.returnToStart")}
           </Button>
           <Button icon={ArrowLeftRight} disabled={!isLine} onClick={drawing.reverse}>
             {t("content.route.reverse")}

@@ -1,5 +1,5 @@
 import type { MapRef } from "@vis.gl/react-maplibre";
-import { ChevronLeft, ChevronRight, Crosshair, Trash2 } from "lucide-react";
+import { ChevronLeft, ChevronRight, Crosshair, Plus, Trash2 } from "lucide-react";
 import type { RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/button";
@@ -28,6 +28,12 @@ export function PointTools({ mapRef, drawing }: { mapRef: RefObject<MapRef | nul
         {t("content.route.point", { number: selected + 1, total: polyline.length })}
       </span>
       <IconButton icon={ChevronRight} label={t("content.route.nextPoint")} onClick={() => step(1)} />
+      <IconButton
+        icon={Plus}
+        label={t("content.route.splitAfter")}
+        disabled={selected === polyline.length - 1}
+        onClick={() => drawing.splitAfter(selected)}
+      />
       <IconButton icon={Crosshair} label={t("content.route.moveToCentre")} onClick={moveToCentre} />
       <IconButton
         variant="quietDanger"

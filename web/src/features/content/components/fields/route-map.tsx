@@ -7,14 +7,13 @@ import { MapLine } from "@/components/map/map-line";
 import { useOverlayColors } from "@/components/map/overlay-colors";
 import { cn } from "@/lib/cn";
 import type { RouteDrawing } from "../../hooks/use-route-drawing";
-import { insertionIndex, nearestPointIndex, placesOf } from "../../utils/polyline";
+import { nearestPointIndex, placesOf } from "../../utils/polyline";
 import { PickingMap } from "./picking-map";
 
-const LINE = "route";
 const DOTS = "route-points";
 // From afar, the points of a recorded track would hide its line.
-const CROWDED_POINTS = 200;
-const CLOSE_ZOOM = 16;
+const CROWDED_POINTS = 100;
+const CLOSE_ZOOM = 15;
 
 export function RouteMap({ mapRef, drawing }: { mapRef: RefObject<MapRef | null>; drawing: RouteDrawing }) {
   const { t } = useTranslation();
@@ -24,14 +23,14 @@ export function RouteMap({ mapRef, drawing }: { mapRef: RefObject<MapRef | null>
   const [hovered, setHovered] = useState(-1);
   const [start] = points;
 
-  function isOn(layer: string, place: LatLng): boolean {
+  function isOnPoint(place: LatLng): boolean {
     const map = mapRef.current;
-    return !!map?.getLayer(layer) && map.queryRenderedFeatures(map.project(place), { layers: [layer] }).length > 0;
+    return !!map?.getLayer(DOTS) && map.queryRenderedFeatures(map.project(place), { layers: [DOTS] }).length > 0;
   }
 
   function pick(place: LatLng) {
-    if (isOn(DOTS, place)) drawing.select(nearestPointIndex(points, place));
-    else drawing.insert(isOn(LINE, place) ? insertionIndex(points, place) : points.length, place);
+    if (isOnPoint(place)) drawing.select(nearestPointIndex(points, place));
+    else drawing.append(place);
   }
 
   // Only these two points are elements that can be dragged. The canvas draws the rest, however many there are.
@@ -47,9 +46,9 @@ export function RouteMap({ mapRef, drawing }: { mapRef: RefObject<MapRef | null>
       className="h-128"
       frame={points}
       onPick={pick}
-      onMouseMove={({ lngLat }) => setHovered(isOn(DOTS, lngLat) ? nearestPointIndex(points, lngLat) : -1)}
+      onMouseMove={({ lngLat }) => setHovered(isOnPoint(lngLat) ? nearestPointIndex(points, lngLat) : -1)}
     >
-      <MapLine id={LINE} polyline={polyline} />
+      <MapLine id="route" polyline={polyline} />
       <MapDots
         id={DOTS}
         places={points}

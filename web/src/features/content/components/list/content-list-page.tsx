@@ -1,7 +1,7 @@
 import { SPOT_CATEGORIES, type ContentKind } from "@machiayumi/contract";
 import { SHOWN_STATUSES } from "@machiayumi/contract/admin/content";
 import { useQuery } from "@tanstack/react-query";
-import { Plus } from "lucide-react";
+import { FileUp, Plus } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { contentListQuery } from "@/api/content";
 import { ButtonLink } from "@/components/button";
@@ -18,6 +18,8 @@ import { useListParams } from "@/hooks/use-list-params";
 import { CategoryOptions } from "../category-options";
 import { ContentTable } from "./content-table";
 
+const IMPORT_PATHS: Partial<Record<ContentKind, string>> = { spots: paths.importSpots, routes: paths.importRoute };
+
 export function ContentListPage({ kind }: { kind: ContentKind }) {
   const { t } = useTranslation();
   const { page, setPage, filter, setFilter } = useListParams();
@@ -26,6 +28,7 @@ export function ContentListPage({ kind }: { kind: ContentKind }) {
   const category = SPOT_CATEGORIES.find((each) => each === filter("category"));
   const list = useQuery(contentListQuery(kind, { page, search, status, category }));
 
+  const importPath = IMPORT_PATHS[kind];
   const statuses = SHOWN_STATUSES.filter((each) => each !== "scheduled" || kind === "notices");
   const statusOptions = statuses.map((value) => ({ value, label: t(`content.statuses.${value}`) }));
   const nothing = [search, status, category].some(Boolean) ? (
@@ -39,9 +42,16 @@ export function ContentListPage({ kind }: { kind: ContentKind }) {
       title={t(`kinds.${kind}`)}
       description={t(`content.kinds.${kind}.description`)}
       actions={
-        <ButtonLink to={paths.newContent(kind)} variant="primary" icon={Plus}>
-          {t(`content.kinds.${kind}.add`)}
-        </ButtonLink>
+        <>
+          {importPath && (
+            <ButtonLink to={importPath} icon={FileUp}>
+              {t("content.list.import")}
+            </ButtonLink>
+          )}
+          <ButtonLink to={paths.newContent(kind)} variant="primary" icon={Plus}>
+            {t(`content.kinds.${kind}.add`)}
+          </ButtonLink>
+        </>
       }
     >
       <Panel>

@@ -1,5 +1,5 @@
 import type { Campaign, ContentKind } from "@machiayumi/contract";
-import type { ContentRecord } from "@machiayumi/contract/admin/content";
+import { AT_ONCE, type ContentRecord } from "@machiayumi/contract/admin/content";
 import { useTranslation } from "react-i18next";
 import type { Column } from "@/components/table";
 import { useFormat } from "@/hooks/use-format";
@@ -60,7 +60,7 @@ export function useKindColumns<Kind extends ContentKind>(kind: Kind): Column<Con
     notices: [
       {
         header: t("content.fields.publishedAt"),
-        cell: ({ item, status }) => (status === "draft" ? "—" : format.dateTime(item.publishedAt)),
+        cell: ({ item }) => (item.publishedAt === AT_ONCE ? "—" : format.dateTime(item.publishedAt)),
       },
     ],
     campaigns: [

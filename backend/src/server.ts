@@ -3,6 +3,7 @@ import helmet from "@fastify/helmet";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { adminRoutes } from "./admin/routes.ts";
+import { campaignRoutes } from "./campaigns/routes.ts";
 import { contentRoutes } from "./content/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { requireBearer } from "./http/bearer.ts";
@@ -27,6 +28,7 @@ const walkerApi: Routes = async (server, parts) => {
   await server.register(deviceRoutes, parts);
   await server.register(stepRoutes, parts);
   await server.register(rankingRoutes, parts);
+  await server.register(campaignRoutes, parts);
 };
 
 /** The server without its routes: parsing, limits, headers, errors and logs. */

@@ -1,5 +1,6 @@
 import { deviceRecordSchema, type Profile, profileUploadSchema, savedProfileSchema } from "@machiayumi/contract";
 import { z } from "zod";
+import { listProgress } from "../campaigns/queries.ts";
 import { assertOwnDevice } from "../http/bearer.ts";
 import { problemResponses } from "../http/openapi.ts";
 import type { Routes } from "../parts.ts";
@@ -34,8 +35,12 @@ export const deviceRoutes: Routes = async (server, { database, clock, settings }
       },
     },
     async ({ walkerId }) => {
-      const [profile, days] = await Promise.all([readProfile(database, walkerId), listDays(database, walkerId)]);
-      return { ...toReply(profile), days, campaigns: [] };
+      const [profile, days, campaigns] = await Promise.all([
+        readProfile(database, walkerId),
+        listDays(database, walkerId),
+        listProgress(database, walkerId),
+      ]);
+      return { ...toReply(profile), days, campaigns };
     },
   );
 

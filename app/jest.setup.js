@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 // There is no second runtime here. This is the library's own stand-in for it.
@@ -9,6 +10,14 @@ delete globalThis.crypto;
 for (const name of ["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat", "DisplayNames", "Locale"]) {
   delete Intl[name];
 }
+
+// Reads from SQLite land between a test's steps, as they do on a phone. Tests wait for their results with findBy.
+notifyManager.setNotifyFunction((notify) => {
+  const expectsAct = globalThis.IS_REACT_ACT_ENVIRONMENT;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  notify();
+  globalThis.IS_REACT_ACT_ENVIRONMENT = expectsAct;
+});
 
 // A test that passes never waits this long; a busy machine may need it.
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,4 +1,6 @@
 import { act, render, screen, userEvent } from "@testing-library/react-native";
+import type { ReactElement } from "react";
+import type { RefreshControlProps } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { App } from "@/app";
 import { onboard, type TestPhone } from "./test-phone";
@@ -38,4 +40,10 @@ export async function restartApp(phone: TestPhone): Promise<void> {
 /** Waits for a control to appear, and presses it. */
 export async function press(name: string | RegExp, role = "button"): Promise<void> {
   await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function pullToRefresh(): Promise<void> {
+  const scroller = screen.root?.queryAll(({ props }) => Boolean(props.refreshControl)).at(-1);
+  const control = scroller?.props.refreshControl as ReactElement<RefreshControlProps>;
+  await happen(() => control.props.onRefresh?.());
 }

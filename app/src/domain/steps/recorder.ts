@@ -11,9 +11,11 @@ export async function switchRecorder(session: Session, { motionIsSource }: { mot
   const { db, motion, permissions } = session;
   if (!motion.recorder) return;
 
-  const wanted = motionIsSource && (await recorderAllowed.get(db)) && (await permissions.motion.check()) === "granted";
-  if (!wanted) return motion.recorder.stop();
+  const walker = await readWalker(db);
+  const allowed =
+    walker.onboarded && (await recorderAllowed.get(db)) && (await permissions.motion.check()) === "granted";
+  if (!motionIsSource || !allowed) return motion.recorder.stop();
 
-  const { t } = TRANSLATORS[currentProfile(await readWalker(db)).language];
+  const { t } = TRANSLATORS[currentProfile(walker).language];
   await motion.recorder.start({ title: t("steps.recorder.noticeTitle"), text: t("steps.recorder.noticeText") });
 }

@@ -1,0 +1,177 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@machiayumi/contract";
+import { changeProfile, currentProfile } from "@/domain/profile/profile";
+import { openSession } from "@/domain/session/open-session";
+import { readRecentDays } from "@/domain/steps/read-steps";
+import { waitingDays } from "@/domain/steps/upload-steps";
+import { findDay } from "@/storage/daily-steps";
+import { readWalker } from "@/storage/walker";
+import { ok, refusal } from "@/test/fake-server/transport";
+import { createTestPhone, onboard, TODAY } from "@/test/test-phone";
+import { keepSynced } from "../schedule";
+import { syncEverything, syncWalker } from "../sync";
+
+async function install(options) {
+  const phone = createTestPhone(options);
+  const session = await onboard(phone);
+  const onServer = () => phone.server.walkers.get(session.deviceId);
+  return { phone, session, onServer };
+}
+
+const settle = () => new Promise((resolve) => setTimeout(resolve));
+
+describe("the upload queue", () => {
+  test("sends all 21 days after three weeks with the app closed", async () => {
+    const { phone, session, onServer } = await install();
+    await syncWalker(session);
+    for (let day = 0; day < 21; day++) phone.walk(5000, DAY_MS);
+
+    await syncWalker(session);
+
+    expect(Object.values(onServer().days)).toEqual(Array(21).fill(5000));
+  });
+
+  test("lets the other days past one that is refused", async () => {
+    const { phone, session, onServer } = await install({ now: "2027-03-08T09:00" });
+    for (const steps of [5000, 100_001, 7000]) phone.walk(steps, DAY_MS);
+
+    await syncWalker(session);
+
+    expect(onServer().days).toEqual({ "2027-03-08": 5000, "2027-03-10": 7000 });
+    expect(await waitingDays(phone.db, TODAY)).toMatchObject([{ date: "2027-03-09" }]);
+  });
+
+  test("keeps a day that grew during its own upload", async () => {
+    const { phone, session } = await install();
+    phone.walk(1000);
+    phone.server.interfere(async ({ line }, answer) => {
+      if (line.startsWith("PUT /steps")) phone.walk(50);
+      await readRecentDays(session);
+      return answer();
+    });
+
+    await syncWalker(session);
+
+    expect(await waitingDays(phone.db, TODAY)).toMatchObject([{ steps: 1050 }]);
+  });
+
+  test("does not send an unchanged day again", async () => {
+    const { phone, session } = await install();
+    phone.walk(1000);
+    await syncWalker(session);
+    await syncWalker(session);
+    expect(phone.server.requests.map(({ line }) => line)).toEqual(["PUT /device", `PUT /steps/${TODAY}`]);
+  });
+
+  test("names the city's date, which on a February morning is still January in UTC", async () => {
+    const { phone, session } = await install({ now: "2027-02-01T08:30", language: "ja" });
+    phone.walk(10);
+    await syncWalker(session);
+    expect(phone.server.requests.at(-1).line).toBe("PUT /steps/2027-02-01");
+  });
+
+  test("takes over a larger count that the server already holds", async () => {
+    const { phone, session } = await install();
+    phone.server.enrol(session.deviceId, { days: { [TODAY]: 8000 } });
+    phone.walk(3000);
+    await syncWalker(session);
+    expect(await findDay(phone.db, TODAY)).toMatchObject({ steps: 8000 });
+  });
+
+  test.each([
+    ["a 500", () => refusal("internal_error")],
+    ["a 429", () => refusal("rate_limited")],
+    ["a Wi-Fi sign-in page", () => ok("<html>Please sign in</html>")],
+    ["a lost reply", (_request, answer) => Promise.reject(answer())],
+  ])("keeps a day after %s", async (_name, trouble) => {
+    const { phone, session } = await install();
+    await syncWalker(session);
+    phone.walk(1000);
+    phone.server.interfere(trouble);
+
+    expect(await syncEverything(session)).toBe(false);
+    expect(await waitingDays(phone.db, TODAY)).toMatchObject([{ steps: 1000 }]);
+  });
+});
+
+describe("the profile", () => {
+  test("holds back the steps until an opt-out has arrived", async () => {
+    const { phone, session, onServer } = await install();
+    await changeProfile(session, { rankingOptOut: true });
+    phone.walk(1000);
+    phone.server.interfere(({ line }, answer) => (line === "PUT /device" ? refusal("unavailable") : answer()));
+
+    await syncEverything(session);
+
+    expect(onServer()).toBeUndefined();
+  });
+
+  test("is not sent before onboarding is finished", async () => {
+    const phone = createTestPhone();
+    await syncEverything(await openSession(phone));
+    expect(phone.server.walkers.size).toBe(0);
+  });
+
+  test("keeps a change made while the last one was on its way", async () => {
+    const { phone, session } = await install();
+    await changeProfile(session, { nickname: "First" });
+    phone.server.interfere(async (_request, answer) => {
+      await changeProfile(session, { nickname: "Second" });
+      return answer();
+    });
+
+    await syncWalker(session);
+
+    expect((await readWalker(phone.db)).pending).toEqual({ nickname: "Second" });
+  });
+
+  test("takes the nickname that staff have put in its place", async () => {
+    const { phone, session } = await install();
+    await changeProfile(session, { nickname: "Rude" });
+    phone.server.interfere((_request, answer) => ok({ ...answer().data, nickname: "Walker1234" }));
+
+    await syncWalker(session);
+
+    expect(currentProfile(await readWalker(phone.db)).nickname).toBe("Walker1234");
+  });
+});
+
+describe("the schedule", () => {
+  async function startSchedule(prepare = () => undefined) {
+    const installed = await install();
+    prepare(installed.phone);
+    const stop = keepSynced(installed.session);
+    await settle();
+    installed.phone.walk(700);
+    return { ...installed, stop };
+  }
+
+  test("uploads every hour", async () => {
+    const { phone, onServer } = await startSchedule();
+    phone.clock.advance(HOUR_MS);
+    await settle();
+    expect(onServer().days).toEqual({ [TODAY]: 700 });
+  });
+
+  test("uploads when the connection returns", async () => {
+    const { phone, onServer } = await startSchedule((phone) => phone.online.set(false));
+    phone.online.set(true);
+    await settle();
+    expect(onServer().days).toEqual({ [TODAY]: 700 });
+  });
+
+  test("tries again a minute after a failure", async () => {
+    const { phone, onServer } = await startSchedule((phone) => phone.server.interfere(() => refusal("unavailable")));
+    phone.server.interfere(null);
+    phone.clock.advance(MINUTE_MS);
+    await settle();
+    expect(onServer().days).toEqual({ [TODAY]: 700 });
+  });
+
+  test("sends nothing once stopped", async () => {
+    const { phone, onServer, stop } = await startSchedule();
+    stop();
+    phone.clock.advance(HOUR_MS);
+    await settle();
+    expect(onServer().days).toEqual({});
+  });
+});

@@ -3,23 +3,29 @@ import {
   getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   watchPositionAsync,
-  type LocationObject,
+  type LocationObjectCoords,
 } from "expo-location";
 import { logFailure } from "@/utils/errors";
 import type { Fix, LocationService } from ".";
 
-export function fixOf({ coords, timestamp }: LocationObject): Fix {
+export interface LocationReading {
+  coords: Pick<LocationObjectCoords, "latitude" | "longitude" | "accuracy">;
+  /** iOS gives fractions of a millisecond. */
+  timestamp: number;
+}
+
+export function fixOf({ coords, timestamp }: LocationReading): Fix {
   // iOS marks an invalid position with a negative accuracy.
   const accuracyM = coords.accuracy === null || coords.accuracy < 0 ? Infinity : coords.accuracy;
-  return { lat: coords.latitude, lng: coords.longitude, t: timestamp, accuracyM };
+  return { lat: coords.latitude, lng: coords.longitude, t: Math.round(timestamp), accuracyM };
 }
 
 // Without a distance of 0, Android reports nothing until the phone has moved 25 m.
-const WATCH_OPTIONS = { accuracy: Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 };
+export const EVERY_FIX = { accuracy: Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 };
 
 export const phoneLocation: LocationService = {
   watch(listener) {
-    const started = watchPositionAsync(WATCH_OPTIONS, (location) => listener(fixOf(location))).catch(logFailure);
+    const started = watchPositionAsync(EVERY_FIX, (location) => listener(fixOf(location))).catch(logFailure);
     return () => void started.then((subscription) => subscription?.remove());
   },
   async precision() {

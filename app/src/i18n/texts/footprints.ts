@@ -1,0 +1,140 @@
+import { defineTexts } from "../define-texts";
+
+export const footprints = defineTexts({
+  ja: {
+    toggle: "あしあとを記録する",
+    hint: {
+      off: "歩き始めるときにオンにしてください。",
+      on: "電池を多く使います。歩き終えたらオフにしてください。",
+    },
+    invitation: {
+      title: "歩いた道を、地図に残しましょう",
+      start: "スイッチをオンにして、スマートフォンはポケットやかばんへ。",
+      result: "歩き終えたら、道すじ・距離・時間を振り返れます。",
+      private: "記録はこの端末だけに保存され、市には送られません。",
+    },
+    battery: {
+      title: "電池の減りが早くなります",
+      background: "あしあとの記録中は、アプリを閉じている間も位置情報を使います。",
+      turnOff: "歩き終えたら、オフにしてください。",
+      limit: "オフにし忘れても、6時間で自動的に止まります。",
+      always: "画面を消したまま記録するには、位置情報を「常に許可」にしてください。",
+      confirm: "記録を始める",
+    },
+    live: {
+      recording: "あしあとを記録中",
+      paused: "あしあとの記録を中断中",
+      since: "{{time}}から",
+      searching: "現在地を確認しています。空の見える場所では、見つかりやすくなります。",
+    },
+    access: {
+      whileOpen: {
+        title: "アプリを開いている間だけ記録します",
+        message: "画面を消している間も記録するには、設定で位置情報を「常に許可」にしてください。",
+      },
+      denied: {
+        title: "位置情報の許可が必要です",
+        message: "あしあとを記録するには、設定で位置情報の利用を許可してください。",
+      },
+      approximate: {
+        title: "正確な位置情報が必要です",
+        message: "おおよその位置では、歩いた道がわかりません。設定で「正確な位置情報」をオンにしてください。",
+      },
+      off: {
+        title: "位置情報がオフになっています",
+        message: "あしあとを記録するには、端末の設定で位置情報をオンにしてください。",
+      },
+    },
+    notification: { title: "あしあとを記録しています", body: "歩き終えたら、アプリでオフにしてください。" },
+    saved: "あしあとを保存しました（{{distance}}）。",
+    nothingSaved: "現在地を確認できなかったため、あしあとは残りませんでした。",
+    interrupted: "あしあとを記録できていません。端末の空き容量を確かめて、スイッチを入れ直してください。",
+    distance: "距離",
+    duration: "時間",
+    minutes: "{{minutes}}分",
+    hoursAndMinutes: "{{hours}}時間{{minutes}}分",
+    minuteUnit: "分",
+    timeSpan: "{{from}}〜{{to}}",
+    totals: { title: "これまでのあしあと", walks_one: "{{count}}回", walks_other: "{{count}}回" },
+    detail: {
+      map: "歩いた道の地図",
+      speed: "平均の速さ",
+      reachedLimit: "開始から6時間たったため、最後に記録した地点で自動的に終了しました。",
+      gaps: "線がとぎれている区間は、記録できなかったか乗り物で移動したため、距離に含めていません。",
+    },
+    deletion: {
+      action: "このあしあとを削除する",
+      title: "このあしあとを削除しますか？",
+      message: "削除すると元に戻せません。歩数の記録は変わりません。",
+      confirm: "削除する",
+    },
+  },
+  en: {
+    toggle: "Record footprints",
+    hint: {
+      off: "Turn this on as you set off.",
+      on: "This drains the battery. Turn it off after your walk.",
+    },
+    invitation: {
+      title: "Keep your walks on the map",
+      start: "Turn the switch on, and put your phone in a pocket or bag.",
+      result: "Afterwards, look back on your path, distance and time.",
+      private: "Walks stay on this phone. They are not sent to the city.",
+    },
+    battery: {
+      title: "This uses more battery",
+      background: "While footprints are on, your location is used even when the app is closed.",
+      turnOff: "Turn them off after your walk.",
+      limit: "If you forget, recording stops by itself after 6 hours.",
+      always: "To record with the screen off, allow location all the time.",
+      confirm: "Start recording",
+    },
+    live: {
+      recording: "Recording footprints",
+      paused: "Footprints are paused",
+      since: "Since {{time}}",
+      searching: "Looking for your position. It is easier to find under open sky.",
+    },
+    access: {
+      whileOpen: {
+        title: "Recording only while the app is open",
+        message: "To record with the screen off too, allow location all the time in settings.",
+      },
+      denied: {
+        title: "Location is not allowed",
+        message: "To record footprints, allow this app to use your location in settings.",
+      },
+      approximate: {
+        title: "Precise location is needed",
+        message: "An approximate position cannot show which way you walked. Turn on precise location in settings.",
+      },
+      off: {
+        title: "Location is switched off",
+        message: "To record footprints, switch location on in the phone's settings.",
+      },
+    },
+    notification: { title: "Recording your footprints", body: "Turn them off in the app after your walk." },
+    saved: "Your walk of {{distance}} is saved.",
+    nothingSaved: "Your position was never found, so there was no walk to save.",
+    interrupted: "Footprints are not being recorded. Check that the phone has free space, then switch them off and on.",
+    distance: "Distance",
+    duration: "Time",
+    minutes: "{{minutes}} min",
+    hoursAndMinutes: "{{hours}} h {{minutes}} min",
+    minuteUnit: "min",
+    timeSpan: "{{from}} – {{to}}",
+    totals: { title: "Your walks so far", walks_one: "{{count}} walk", walks_other: "{{count}} walks" },
+    detail: {
+      map: "Map of your walk",
+      speed: "Average speed",
+      reachedLimit: "Recording stopped by itself 6 hours after it began. The walk ends at its last recorded point.",
+      gaps: "Where the line breaks, nothing was recorded or you were in a vehicle. Those parts add no distance.",
+    },
+    deletion: {
+      action: "Delete this walk",
+      title: "Delete this walk?",
+      message: "It cannot be brought back. Your steps stay as they are.",
+      confirm: "Delete",
+    },
+  },
+});

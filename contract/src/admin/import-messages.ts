@@ -10,7 +10,8 @@ export const REFUSAL_MESSAGES = {
   not_a_table: "The file is not a CSV or Excel (.xlsx) table. Save it as one of those.",
   control_character: "Line {{at}} holds an invisible control character, which garbles the text. Type that line again.",
   old_workbook: "The workbook is an old .xls file or has a password. Save it as .xlsx or CSV, without a password.",
-  unclosed_quote: 'Row {{at}} opens a quotation mark (") that is never closed. Close or remove it.',
+  unclosed_quote:
+    'Row {{at}} opens a quotation mark (") that is not closed at the end of its cell. Close or remove it.',
   too_many_rows: "The list has more than {{limit}} rows. Split it into several files.",
   too_many_columns: "Row {{at}} has more than {{limit}} columns. Remove those that are not needed.",
   too_many_cells: "The workbook spans more than {{limit}} cells. Copy the list alone into a new workbook.",

@@ -42,6 +42,10 @@ describe("a newer copy of a list", () => {
     expect(await spotNamed("公園")).toMatchObject({ status: "published", version: 1 });
   });
 
+  it("does not report a spot as gone when its row is only skipped", async () => {
+    expect((await importRows([HALL, LIBRARY, "3,公園,,,"])).absent).toEqual([]);
+  });
+
   it("reports what each row changes", async () => {
     const { rows } = await importRows([HALL, LIBRARY, `${PARK}桜の名所`]);
     expect(rows.updated).toMatchObject([{ row: 4, changes: [{ field: "description", from: "", to: "桜の名所" }] }]);

@@ -25,9 +25,9 @@ describe("a CSV list", () => {
   });
 
   it.each([
-    ["tabs", "名称\t緯度\t経度\n市役所\t33.025\t130.435"],
+    ["tabs", "ID\t名称\t備考\t緯度\t経度\n\t市役所\t\t33.025\t130.435"],
     ["semicolons and decimal commas", "名称;緯度;経度\n市役所;33,025;130,435"],
-    ["padding", `${HEADER}\n\u3000市役所\u200B , "33.025",130.435 `],
+    ["padding", `${HEADER}\n\u3000市役所\u200B , "33.025" ,130.435 `],
     ["blank rows and mixed line ends", `\n${HEADER}\r\n,,\r${HALL}\n,,,,\n`],
     ["a title and a date above the header", `公共施設一覧,,\n更新日,2027/1/4\n\n${HEADER}\n${HALL}`],
     ["column numbers above the header", `項目No.,1,2,3\n項目名,${HEADER}\n,${HALL}`],
@@ -41,8 +41,8 @@ describe("a CSV list", () => {
   });
 
   it("keeps commas, quotes and line breaks inside a description", async () => {
-    const [{ description }] = await listingsIn(csvFile(`${HEADER},説明`, `${HALL},"1階, 2階\r\n""本庁"""`));
-    expect(description).toBe('1階, 2階\n"本庁"');
+    const [{ description }] = await listingsIn(csvFile(`${HEADER},説明`, `${HALL},"""本庁""\r\n1階, 2階"`));
+    expect(description).toBe('"本庁"\n1階, 2階');
   });
 
   it("gives the address in place of a description that is only a dash", async () => {
@@ -86,7 +86,8 @@ describe("a whole file", () => {
     ["a web page", "<!DOCTYPE html><p>Not found", { reason: "not_a_table" }],
     ["an .xls workbook", Buffer.from("d0cf11e0a1b11ae1", "hex"), { reason: "old_workbook" }],
     ["garbled by a NUL", `${HEADER}\n市\0役所,33,130`, { reason: "control_character", at: 2 }],
-    ["left with an open quote", `${HEADER}\n${HALL}\n"公園,33,130\n${HALL}`, { reason: "unclosed_quote", at: 3 }],
+    ["left with an open quote", `${HEADER}\n\n"公園,33,130\n${HALL}`, { reason: "unclosed_quote", at: 3 }],
+    ["run together by a stray quote", `${HEADER}\n"公園,33,130\n"JR駅",33,130`, { reason: "unclosed_quote", at: 2 }],
     ["too large", Buffer.alloc(IMPORT_LIMITS.fileMb * BYTES_PER_MB + 1), { reason: "file_too_large", limit: 25 }],
     ["too long", HEADER + "\na,1,1".repeat(IMPORT_LIMITS.rows + 1), { reason: "too_many_rows", limit: 50_000 }],
     ["too wide", "a,".repeat(IMPORT_LIMITS.columns + 1), { reason: "too_many_columns", at: 1, limit: 1024 }],

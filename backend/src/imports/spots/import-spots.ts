@@ -5,6 +5,7 @@ import { findManyContent } from "../../content/queries.ts";
 import { saveManyContent, withContentLock } from "../../content/store.ts";
 import type { Database } from "../../database/database.ts";
 import { ImportRefused } from "../refusal.ts";
+import { excerpt } from "../wording.ts";
 import { traitsOf, type Traits } from "./likeness.ts";
 import { loadLists, saveList, type ListEntry, type ListSource, type StoredList } from "./list-store.ts";
 import { matchRows } from "./match-rows.ts";
@@ -29,6 +30,14 @@ async function loadKnownSpots(database: Database, entries: ListEntry[]): Promise
   });
 }
 
+/** A spot whose row was skipped is still in the file. */
+function absentSpots(unmatched: KnownSpot[], skipped: SpotList["skipped"]): SpotImportReport["absent"] {
+  const skippedNames = new Set(skipped.map(({ name }) => name));
+  return unmatched
+    .filter(({ status, listing }) => status === "published" && !skippedNames.has(excerpt(listing.name)))
+    .map(({ item }) => ({ id: item.id, name: item.name }));
+}
+
 async function planImport(database: Database, file: SpotList, options: SpotImportOptions, now: number) {
   const { fileName, layout, skipped, obstacle } = file;
   const labels = layout.headings.map(({ label }) => label).filter(Boolean);
@@ -43,14 +52,13 @@ async function planImport(database: Database, file: SpotList, options: SpotImpor
   const { rows, writes, entries } = planRows(matchedRows, options, now);
 
   const matched = new Set(matches.values());
+  const unmatched = knownSpots.filter((_, index) => !matched.has(index));
   const report: SpotImportReport = {
     layout,
     obstacle,
     rows,
     skipped,
-    absent: knownSpots
-      .filter(({ status }, index) => status === "published" && !matched.has(index))
-      .map(({ item }) => ({ id: item.id, name: item.name })),
+    absent: obstacle ? [] : absentSpots(unmatched, skipped),
     listId: list?.id,
     lists: lists.map((each) => ({
       id: each.id,

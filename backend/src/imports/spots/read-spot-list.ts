@@ -71,7 +71,7 @@ function readRow({ number, cells }: Row, fields: Fields, isPair: boolean): Liste
     value: excerpt(value),
   });
 
-  const exampleMark = [cells[0] ?? "", rowId, name].find((text) => EXAMPLE_MARK.test(text));
+  const exampleMark = [cells.find(Boolean) ?? "", rowId, name].find((text) => EXAMPLE_MARK.test(text));
   if (exampleMark) return skip("example", exampleMark);
   if (name === "") return skip("no_name");
 

@@ -6,6 +6,8 @@ import { addRow, type Sheet } from "./sheet.ts";
 
 const DELIMITERS = [",", "\t", ";", "|"];
 const SAMPLE_LENGTH = 20_000;
+/** A stray opening quote swallows the rows up to the end of the file, or up to the next quote. */
+const STRAY_QUOTE_CODES = ["CSV_QUOTE_NOT_CLOSED", "CSV_NON_TRIMABLE_CHAR_AFTER_CLOSING_QUOTE"];
 
 /** The delimiter that reveals the most known column names, and failing that the commonest. */
 function findDelimiter(text: string): string | undefined {
@@ -24,7 +26,7 @@ export function readCsv(text: string): Sheet {
       delimiter: findDelimiter(text),
       record_delimiter: ["\r\n", "\n", "\r"],
       bom: true,
-      ltrim: true,
+      trim: true,
       relax_quotes: true,
       relax_column_count: true,
       skip_empty_lines: true,
@@ -34,7 +36,7 @@ export function readCsv(text: string): Sheet {
       },
     });
   } catch (error) {
-    if (!(error instanceof CsvError && error.code === "CSV_QUOTE_NOT_CLOSED")) throw asRefusal(error);
+    if (!(error instanceof CsvError && STRAY_QUOTE_CODES.includes(error.code))) throw asRefusal(error);
     throw new ImportRefused({ reason: "unclosed_quote", at: Number(error.records) + Number(error.empty_lines) + 1 });
   }
   return sheet;

@@ -1,4 +1,5 @@
 import { IMPORT_LIMITS, refusalForSize, type Refusal } from "@machiayumi/contract/admin/imports";
+import { FileText } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner";
@@ -29,10 +30,16 @@ export function FileChooser({ accept, formats, file, onChange }: Props) {
   }
 
   return (
-    <div className="flex min-w-0 flex-col gap-3 wrap-anywhere *:first:grow *:first:justify-center">
+    <div className="flex min-w-0 flex-col gap-3">
+      {file && (
+        <p className="flex items-center gap-2 font-bold wrap-anywhere">
+          <FileText className="text-primary" />
+          {file.name}
+        </p>
+      )}
       <FilePicker
-        label={file?.name ?? t("common.chooseFile")}
-        hint={file ? t("imports.file.change") : t("imports.file.hint", { formats, limit: IMPORT_LIMITS.fileMb })}
+        label={file ? t("imports.file.change") : t("common.chooseFile")}
+        hint={t("imports.file.hint", { formats, limit: IMPORT_LIMITS.fileMb })}
         accept={accept}
         onPick={pick}
       />

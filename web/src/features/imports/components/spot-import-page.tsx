@@ -25,12 +25,7 @@ function SpotImport({ onSaved }: { onSaved: (report: SpotImportReport) => void }
     <>
       <Panel>
         <div className="grid gap-x-8 gap-y-4 lg:grid-cols-2">
-          <FileChooser
-            accept=".csv,.tsv,.txt,.xlsx,.xlsm"
-            formats="CSV, Excel (.xlsx)"
-            file={file}
-            onChange={setFile}
-          />
+          <FileChooser accept=".csv,.tsv,.txt,.xlsx,.xlsm" formats="CSV, XLSX" file={file} onChange={setFile} />
           <fieldset>
             <legend className="font-bold">{t("imports.spots.category")}</legend>
             <div className="flex flex-wrap gap-x-6">

@@ -5,7 +5,7 @@ export const en: typeof ja = {
   another: "Import another file",
   file: {
     hint: "{{formats}}, up to {{limit}} MB",
-    change: "Press to choose another file",
+    change: "Choose another file",
     unreadable: "The file could not be opened. If another program has it open, close it there and choose it again.",
   },
   refusals: REFUSAL_MESSAGES,

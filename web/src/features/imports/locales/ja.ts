@@ -4,7 +4,7 @@ export const ja = {
   another: "別のファイルを取り込む",
   file: {
     hint: "{{formats}}（{{limit}} MBまで）",
-    change: "押すと別のファイルを選び直せます",
+    change: "別のファイルを選ぶ",
     unreadable: "ファイルを開けませんでした。ほかのアプリで開いている場合は、閉じてから選び直してください。",
   },
   refusals,

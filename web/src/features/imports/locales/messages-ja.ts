@@ -10,7 +10,7 @@ export const refusals: Record<Refusal["reason"], string> = {
   not_a_table: "CSVまたはExcel（.xlsx）の表ではありません。どちらかの形式で保存してください。",
   control_character: "{{at}}行目に見えない制御文字があり、正しく読めません。その行を入力し直してください。",
   old_workbook: "古い形式（.xls）か、パスワード付きのブックです。パスワードなしの .xlsx かCSVで保存してください。",
-  unclosed_quote: '{{at}}行目の引用符（"）が閉じられていません。閉じるか削除してください。',
+  unclosed_quote: '{{at}}行目の引用符（"）がセルの末尾で閉じられていません。閉じるか削除してください。',
   too_many_rows: "{{limit}}行を超えています。複数のファイルに分けてください。",
   too_many_columns: "{{at}}行目の列が{{limit}}列を超えています。不要な列を削除してください。",
   too_many_cells: "ブックの範囲が{{limit}}セルを超えています。一覧だけを新しいブックにコピーしてください。",

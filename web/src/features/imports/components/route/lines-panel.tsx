@@ -1,11 +1,9 @@
 import { LINE_JOIN_M, type RoutePreview } from "@machiayumi/contract/admin/imports";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Choice } from "@/components/form/controls";
-import { CityMap } from "@/components/map/city-map";
-import { MapLine } from "@/components/map/map-line";
 import { Panel } from "@/components/panel";
 import { useFormat } from "@/hooks/use-format";
+import { LinesMap } from "./lines-map";
 
 interface Props {
   preview: RoutePreview;
@@ -16,8 +14,6 @@ interface Props {
 export function LinesPanel({ preview: { lines }, chosen, onChoose }: Props) {
   const { t } = useTranslation("translation", { keyPrefix: "imports.route.lines" });
   const format = useFormat();
-  const points = useMemo(() => lines.flatMap(({ polyline }) => polyline.map(([lat, lng]) => ({ lat, lng }))), [lines]);
-  const layerIds = lines.map((_, index) => `line-${index + 1}`);
   const hasSeveral = lines.length > 1;
 
   function toggle(number: number) {
@@ -37,7 +33,7 @@ export function LinesPanel({ preview: { lines }, chosen, onChoose }: Props) {
         >
           {lines.map(({ name, lengthM }, index) => (
             <Choice
-              key={layerIds[index]}
+              key={index}
               type="checkbox"
               label={t("line", { number: index + 1, name: name || t("unnamed"), length: format.distance(lengthM) })}
               checked={chosen.includes(index + 1)}
@@ -46,18 +42,7 @@ export function LinesPanel({ preview: { lines }, chosen, onChoose }: Props) {
           ))}
         </div>
       )}
-      <CityMap
-        label={t("map")}
-        frame={points}
-        interactiveLayerIds={hasSeveral ? layerIds : []}
-        onClick={({ features }) => {
-          if (features?.[0]) toggle(layerIds.indexOf(features[0].layer.id) + 1);
-        }}
-      >
-        {layerIds.map((id, index) => (
-          <MapLine key={id} id={id} polyline={lines[index]?.polyline ?? []} muted={!chosen.includes(index + 1)} />
-        ))}
-      </CityMap>
+      <LinesMap lines={lines} chosen={chosen} onPick={hasSeveral ? toggle : undefined} />
     </Panel>
   );
 }

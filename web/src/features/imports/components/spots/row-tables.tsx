@@ -24,11 +24,11 @@ function PagedTable<Row>({ rows, ...table }: ComponentProps<typeof Table<Row>>) 
 function useRowAndName(): Column<{ row: number; name: string }>[] {
   const { t } = useTranslation("translation", { keyPrefix: "imports.spots" });
   return [
-    { header: t("rows.row"), cell: ({ row }) => row, className: "w-16 text-right" },
+    { header: t("rows.row"), cell: ({ row }) => row, className: "sm:w-16 text-right" },
     {
       header: t("fields.name"),
       cell: ({ name }) => name || t("rows.blank"),
-      className: "min-w-40 font-bold wrap-anywhere",
+      className: "min-w-24 sm:min-w-40 font-bold wrap-anywhere",
     },
   ];
 }
@@ -57,12 +57,12 @@ export function ImportedTable({ outcome, rows }: { outcome: ImportOutcome; rows:
   const changes: Column<ImportedRow> = {
     header: t("rows.changes"),
     cell: (row) => <Changes changes={row.changes} />,
-    className: "min-w-64 wrap-anywhere",
+    className: "sm:min-w-64 wrap-anywhere",
   };
   const position: Column<ImportedRow> = {
     header: t("fields.position"),
     cell: ({ lat, lng, notes }) => (
-      <div className="flex flex-wrap items-center gap-x-3 gap-y-1 whitespace-nowrap">
+      <div className="flex flex-wrap items-center gap-x-3 gap-y-1">
         {lat.toFixed(6)}, {lng.toFixed(6)}
         {notes.map((note) => (
           <Badge key={note} tone="caution">
@@ -84,7 +84,7 @@ export function SkippedTable({ rows }: { rows: SkippedRow[] }) {
     {
       header: t("rows.cause"),
       cell: ({ cause, value }) => t(`causes.${cause}`, { value }),
-      className: "min-w-64 wrap-anywhere",
+      className: "sm:min-w-64 wrap-anywhere",
     },
   ];
 

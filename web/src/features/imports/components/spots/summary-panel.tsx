@@ -30,7 +30,12 @@ export function SummaryPanel({ report }: { report: SpotImportReport }) {
           )
         );
       })}
-      <CityMap key={allRows.length} label={t("summary.map")} frame={allRows} className="h-80 max-h-none grow">
+      <CityMap
+        key={allRows.length}
+        label={t("summary.map")}
+        frame={allRows}
+        className="h-80 max-h-none grow border border-sunken"
+      >
         {IMPORT_OUTCOMES.toReversed().map((outcome) => (
           <MapDots key={outcome} id={outcome} places={report.rows[outcome]} color={colors[outcome]} />
         ))}

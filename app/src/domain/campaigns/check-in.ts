@@ -1,0 +1,94 @@
+import {
+  checkinDateRefusal,
+  checkinPlaceRefusal,
+  cityDateOf,
+  nearestFirst,
+  stampOf,
+  type Campaign,
+  type Spot,
+} from "@machiayumi/contract";
+import { postCheckin } from "@/api/campaigns";
+import { syncContent } from "@/domain/content/sync-content";
+import type { Session } from "@/domain/session/session";
+import type { Fix } from "@/services/location";
+import { listProgress } from "@/storage/campaigns";
+import { findContent } from "@/storage/content";
+import { isRefusal } from "@/utils/errors";
+import { advanceProgress, progressIn } from "./progress";
+import { waitForFix } from "./wait-for-fix";
+
+type LocationRefusal = "location_denied" | "location_off" | "location_approximate";
+type CampaignRefusal = "campaign_not_started" | "campaign_ended" | "needs_no_stamps" | "spot_not_in_campaign";
+
+export interface StampOutcome {
+  kind: "stamp";
+  campaign: Campaign;
+  spot: Spot;
+  /** False when the walker had this stamp already. */
+  isNew: boolean;
+}
+
+export type CheckinRefusal =
+  | { kind: "too_far"; campaign: Campaign; spot: Spot; distanceM: number }
+  | { kind: CampaignRefusal; campaign: Campaign }
+  | { kind: LocationRefusal | "position_too_rough" | "unknown_campaign" };
+
+type CheckinOutcome = StampOutcome | CheckinRefusal;
+
+// The server can still refuse: its clock may differ from the phone's, and staff may just have made a change.
+const SERVER_REFUSALS = [
+  "unknown_campaign",
+  "campaign_not_started",
+  "campaign_ended",
+  "spot_not_in_campaign",
+  "position_too_rough",
+  "too_far",
+] as const;
+
+async function locationRefusal({ permissions, location }: Session): Promise<LocationRefusal | null> {
+  if ((await location.precision()) === "off") return "location_off";
+  if ((await permissions.location.request()) !== "granted") return "location_denied";
+  // The prompt is where a walker chooses an approximate position, so this is read after it.
+  return (await location.precision()) === "approximate" ? "location_approximate" : null;
+}
+
+async function stampNearestSpot(session: Session, campaign: Campaign, fix: Fix): Promise<CheckinOutcome> {
+  const { api, db } = session;
+  const spots = await Promise.all(campaign.requiredCheckins.map((id) => findContent(db, "spots", id)));
+  const published = spots.filter((spot) => spot !== null);
+  const [nearest] = nearestFirst(published, fix);
+  if (!nearest) return { kind: "spot_not_in_campaign", campaign };
+
+  // Judged here first, so that the position leaves the phone only at one of the campaign's spots.
+  const { place: spot, distanceM } = nearest;
+  const refusal = checkinPlaceRefusal(campaign, spot, fix);
+  if (refusal) return { kind: refusal, campaign, spot, distanceM };
+
+  const before = progressIn(await listProgress(db), campaign.id);
+  const { lat, lng, accuracyM } = fix;
+  try {
+    await advanceProgress(session, () => postCheckin(api, campaign.id, { spotId: spot.id, lat, lng, accuracyM }));
+    return { kind: "stamp", campaign, spot, isNew: !stampOf(campaign, before.checkins, spot.id) };
+  } catch (error) {
+    const kind = SERVER_REFUSALS.find((code) => isRefusal(error, code));
+    if (!kind) throw error;
+    return { kind, campaign, spot, distanceM };
+  }
+}
+
+/** A campaign's code names no spot, so the walker's position does. Rejects when the server is out of reach. */
+export async function checkIn(session: Session, campaignId: string): Promise<CheckinOutcome> {
+  // Nobody is turned away on the strength of an outdated copy of the campaign.
+  await syncContent(session);
+  const campaign = await findContent(session.db, "campaigns", campaignId);
+  if (!campaign) return { kind: "unknown_campaign" };
+
+  const wrongDate = checkinDateRefusal(campaign, cityDateOf(session.clock.now()));
+  if (wrongDate) return { kind: wrongDate, campaign };
+  if (campaign.requiredCheckins.length === 0) return { kind: "needs_no_stamps", campaign };
+
+  const noLocation = await locationRefusal(session);
+  if (noLocation) return { kind: noLocation };
+  const fix = await waitForFix(session);
+  return fix ? stampNearestSpot(session, campaign, fix) : { kind: "position_too_rough" };
+}

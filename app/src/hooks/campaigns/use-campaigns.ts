@@ -1,0 +1,54 @@
+import { campaignPeriod, cityDateOf, type Campaign, type CampaignProgress } from "@machiayumi/contract";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { arrangeCampaigns } from "@/domain/campaigns/arrange-campaigns";
+import { progressIn, refreshCampaigns, refreshProgress } from "@/domain/campaigns/progress";
+import { standingIn, type Standing } from "@/domain/campaigns/standing";
+import { useContent } from "@/hooks/content/use-content";
+import { useSignal } from "@/hooks/phone/use-signal";
+import { useToday } from "@/hooks/phone/use-today";
+import { useAction } from "@/hooks/session/use-action";
+import { useSession } from "@/hooks/session/use-session";
+import { useStored } from "@/hooks/session/use-stored";
+import { useAcceptedSteps } from "@/hooks/steps/use-step-history";
+import { listProgress } from "@/storage/campaigns";
+import { logFailure } from "@/utils/errors";
+
+function useAllProgress() {
+  return useStored("campaign_progress", [], listProgress);
+}
+
+export function useCampaigns() {
+  const installedOn = cityDateOf(useSession().installedAt);
+  const today = useToday();
+  const campaigns = useContent("campaigns");
+  const progress = useAllProgress();
+  return campaigns && progress && arrangeCampaigns(campaigns, { progress, installedOn }, today);
+}
+
+export function useCampaignProgress(campaignId: string): CampaignProgress | undefined {
+  const all = useAllProgress();
+  return all && progressIn(all, campaignId);
+}
+
+export function useStanding(campaign: Campaign): Standing | undefined {
+  const today = useToday();
+  const progress = useCampaignProgress(campaign.id);
+  const steps = useAcceptedSteps(campaignPeriod(campaign));
+  if (!progress || steps === undefined) return undefined;
+  return standingIn(campaign, progress, steps, today);
+}
+
+/** Checks the cached progress with the server whenever this screen comes into view. Gives its pull to refresh. */
+export function useCampaignRefresh() {
+  const session = useSession();
+  const isFocused = useIsFocused();
+  const isOnline = useSignal(session.online);
+  const { isPending, mutate } = useAction(refreshCampaigns);
+
+  useEffect(() => {
+    if (isFocused && isOnline) refreshProgress(session).catch(logFailure);
+  }, [session, isFocused, isOnline]);
+
+  return { refreshing: isPending, onRefresh: () => mutate() };
+}

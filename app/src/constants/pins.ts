@@ -18,5 +18,9 @@ export const CUSTOM_SPOT_ICONS = {
 } as const satisfies Record<string, IconName>;
 
 export type CustomSpotIcon = keyof typeof CUSTOM_SPOT_ICONS;
+export const CUSTOM_SPOT_ICON_NAMES = Object.keys(CUSTOM_SPOT_ICONS) as CustomSpotIcon[];
 
 export type PinName = SpotCategory | CustomSpotIcon;
+
+/** The width and height of a pin's picture, in points. */
+export const PIN_SIZE = 40;

@@ -11,14 +11,14 @@ import { useLanguage } from "@/hooks/display/use-language";
 import { useSession } from "@/hooks/session/use-session";
 import type { MapViewProps } from "@/services/map";
 
-interface Props extends Omit<MapViewProps, "scheme" | "language" | "onError"> {
+export interface CityMapProps extends Omit<MapViewProps, "scheme" | "language" | "onError"> {
   /** What a screen reader says in place of the map. */
   label: string;
   style: StyleProp<ViewStyle>;
 }
 
 /** The map in the walker's theme and language, with the credit that its data requires. */
-export function CityMap({ label, style, ...view }: Props) {
+export function CityMap({ label, style, ...view }: CityMapProps) {
   const { t } = useTranslation();
   const { map } = useSession();
   const colors = useColors();
@@ -40,7 +40,13 @@ export function CityMap({ label, style, ...view }: Props) {
   return (
     <View style={[styles.frame, { backgroundColor: colors.sunken }, style]}>
       <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
-        <map.View {...view} scheme={scheme} language={language} onError={() => setFailed(true)} />
+        <map.View
+          key={scheme + language}
+          {...view}
+          scheme={scheme}
+          language={language}
+          onError={() => setFailed(true)}
+        />
       </View>
       <Text variant="caption" maxFontSizeMultiplier={1.2} style={[styles.credit, { backgroundColor: colors.ground }]}>
         {city.mapAttribution}

@@ -1,16 +1,16 @@
-import type { SpotCategory } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Icon } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
-import { CATEGORY_ICONS } from "@/constants/icons";
+import type { IconName } from "@/constants/icons";
+import { PLACE_CATEGORY_ICONS, type PlaceCategory } from "@/domain/map/places";
 
-export function CategoryLabel({ category }: { category: SpotCategory }) {
+export function CategoryLabel({ category, icon }: { category: PlaceCategory; icon?: IconName }) {
   const { t } = useTranslation();
   return (
     <Row gap={6} style={styles.label}>
-      <Icon name={CATEGORY_ICONS[category]} size={20} color={category} />
+      <Icon name={icon ?? PLACE_CATEGORY_ICONS[category]} size={20} color={category} />
       <Text variant="label" color={category}>
         {t(`spots.categories.${category}`)}
       </Text>

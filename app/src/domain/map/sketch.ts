@@ -1,9 +1,11 @@
-import type { LatLng } from "@machiayumi/contract";
 import { boundsOf } from "@machiayumi/contract/map/bounds";
+import type { Stretches } from "@/services/map";
 
-export interface SketchPoint {
+interface SketchPoint {
   x: number;
   y: number;
+  /** It begins a stretch. */
+  isFirst: boolean;
 }
 
 /** A step shorter than this cannot be seen, so a long path is left with few points. */
@@ -12,8 +14,8 @@ const SMALLEST_STEP = 1.5;
 const SMALLEST_SPAN_DEG = 0.001;
 
 /** The path with north up and its true proportions, centred in a box and kept `margin` from its edges. */
-export function sketchOf(path: readonly LatLng[], box: { width: number; height: number; margin: number }) {
-  const { west, south, east, north } = boundsOf(path);
+export function sketchOf(stretches: Stretches, box: { width: number; height: number; margin: number }) {
+  const { west, south, east, north } = boundsOf(stretches.flat());
   const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const lngShrink = Math.cos((middle.lat * Math.PI) / 180);
   const scale = Math.min(
@@ -22,12 +24,15 @@ export function sketchOf(path: readonly LatLng[], box: { width: number; height: 
   );
 
   const points: SketchPoint[] = [];
-  path.forEach(({ lat, lng }, index) => {
-    const x = box.width / 2 + (lng - middle.lng) * lngShrink * scale;
-    const y = box.height / 2 - (lat - middle.lat) * scale;
-    const last = points.at(-1);
-    const isEnd = index === path.length - 1;
-    if (!last || isEnd || Math.hypot(x - last.x, y - last.y) >= SMALLEST_STEP) points.push({ x, y });
-  });
+  for (const stretch of stretches) {
+    stretch.forEach(({ lat, lng }, index) => {
+      const x = box.width / 2 + (lng - middle.lng) * lngShrink * scale;
+      const y = box.height / 2 - (lat - middle.lat) * scale;
+      const last = points.at(-1) ?? { x, y };
+      const isFirst = index === 0;
+      const isLast = index === stretch.length - 1;
+      if (isFirst || isLast || Math.hypot(x - last.x, y - last.y) >= SMALLEST_STEP) points.push({ x, y, isFirst });
+    });
+  }
   return points;
 }

@@ -10,9 +10,12 @@ export interface MapMarker extends LatLng {
   count: number;
 }
 
+/** The unbroken parts of a path. Nothing is drawn between one and the next. */
+export type Stretches = readonly (readonly LatLng[])[];
+
 export interface MapLine {
   id: string;
-  path: readonly LatLng[];
+  stretches: Stretches;
   /** A featured line is bold and has its ends marked. A measuring line is dashed and has every point marked. */
   look: "plain" | "featured" | "measuring";
 }
@@ -28,12 +31,13 @@ export type MapPadding = Record<"top" | "right" | "bottom" | "left", number>;
 export type MapCamera = Viewpoint | { bounds: Bounds; padding: MapPadding };
 
 export interface MapViewProps {
+  /** The scheme and the language stay the same for as long as the view is mounted. */
   scheme: "light" | "dark";
   language: Language;
   /** Where the map opens. It moves again each time that it is given a new object. */
   camera: MapCamera;
-  /** Keeps the walker from panning or zooming away from the city. */
-  staysInCity?: boolean;
+  /** Keeps the middle of the map in this box, and the zoom at the scale of a city. */
+  limit?: Bounds;
   /** Markers that would overlap are drawn as one cluster, which zooms in when it is pressed. */
   markers?: readonly MapMarker[];
   /** Drawn larger, above the rest, and never in a cluster. */

@@ -1,0 +1,32 @@
+import tiles from "@machiayumi/city/map.pmtiles";
+import { Asset } from "expo-asset";
+import * as mapLibre from "maplibre-gl";
+import { FileSource, PMTiles, Protocol } from "pmtiles";
+import { PIN_SIZE } from "@/constants/pins";
+import { PIN_IMAGES } from "@/services/map/pin-images";
+
+// Expo's Metro bundles the named module as a web worker, and gives its address.
+declare const require: { unstable_resolveWorker: (module: string) => string };
+
+export const TILES_NAME = "city.pmtiles";
+
+async function start() {
+  // Metro answers no Range requests, so the archive is fetched whole.
+  const archive = await (await fetch(Asset.fromModule(tiles).uri)).blob();
+  const archives = new Protocol();
+  archives.add(new PMTiles(new FileSource(new File([archive], TILES_NAME))));
+  mapLibre.addProtocol("pmtiles", archives.tile);
+  mapLibre.setWorkerUrl(require.unstable_resolveWorker("maplibre-gl/dist/maplibre-gl-worker.mjs"));
+  return mapLibre;
+}
+
+export const engine = start();
+
+export async function addPinImages(map: mapLibre.Map): Promise<void> {
+  await Promise.all(
+    Object.entries(PIN_IMAGES).map(async ([name, asset]) => {
+      const { data } = await map.loadImage(Asset.fromModule(asset).uri);
+      map.addImage(name, data, { pixelRatio: data.width / PIN_SIZE });
+    }),
+  );
+}

@@ -9,6 +9,7 @@ export interface Settings {
   /** For each walker, in each server process. */
   rateLimitPerMinute: number;
   pushGatewayUrl?: string;
+  pushGatewayToken?: string;
   pushIosTopic?: string;
 }
 
@@ -23,7 +24,14 @@ const environmentSchema = z.object({
     .pipe(z.array(proxySchema))
     .default([]),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
-  PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUSH_GATEWAY_URL: z
+    .url({ protocol: /^https?$/ })
+    .refine((url) => !url.includes("@"))
+    .optional(),
+  PUSH_GATEWAY_TOKEN: z
+    .string()
+    .regex(/^[\x21-\x7e]+$/)
+    .optional(),
   PUSH_IOS_TOPIC: z.string().optional(),
 });
 
@@ -32,7 +40,8 @@ const EXPECTED: Record<keyof typeof environmentSchema.shape, string> = {
   PORT: "a port number, such as 4000",
   TRUST_PROXY: "your proxies' addresses or ranges with commas between, such as loopback or 10.0.0.0/8",
   RATE_LIMIT_PER_MINUTE: "a whole number of requests, such as 600",
-  PUSH_GATEWAY_URL: "the push gateway's http or https address",
+  PUSH_GATEWAY_URL: "the push gateway's http or https address, with no password in it",
+  PUSH_GATEWAY_TOKEN: "a bearer token that the push gateway accepts",
   PUSH_IOS_TOPIC: "the iOS app's bundle identifier",
 };
 
@@ -50,6 +59,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     trustedProxies: data.TRUST_PROXY,
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     pushGatewayUrl: data.PUSH_GATEWAY_URL,
+    pushGatewayToken: data.PUSH_GATEWAY_TOKEN,
     pushIosTopic: data.PUSH_IOS_TOPIC,
   };
 }

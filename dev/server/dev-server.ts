@@ -5,6 +5,7 @@ import { addRoutes, buildHttpStack } from "@machiayumi/backend/server";
 import { readSettings } from "@machiayumi/backend/settings";
 import { DAY_MS } from "@machiayumi/contract";
 import { z } from "zod";
+import { scriptedNoticeRoutes } from "./scripted-notices.ts";
 
 const MAX_OFFSET_MS = 100 * 365 * DAY_MS;
 const clockSchema = z.object({ offsetMs: z.int().min(-MAX_OFFSET_MS).max(MAX_OFFSET_MS) });
@@ -26,6 +27,7 @@ export async function buildDevServer(databaseUrl: string) {
   server.addHook("onClose", () => parts.database.destroy());
   await server.register(cors, { methods: ["GET", "PUT", "POST", "DELETE"], exposedHeaders: ["retry-after"] });
   await addRoutes(server, parts);
+  await server.register(scriptedNoticeRoutes, parts);
 
   server.get("/dev/clock", { schema: { hide: true } }, () => ({ offsetMs }));
   server.put<{ Body: z.infer<typeof clockSchema> }>(

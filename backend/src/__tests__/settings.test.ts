@@ -29,6 +29,8 @@ it.each([
   ["TRUST_PROXY", "true"],
   ["RATE_LIMIT_PER_MINUTE", "0"],
   ["PUSH_GATEWAY_URL", "gateway:8088"],
+  ["PUSH_GATEWAY_URL", "https://city:secret@push.example"],
+  ["PUSH_GATEWAY_TOKEN", "two words"],
 ])("says what %s should be when it is %s", (name, value) => {
   expect(() => readSettings({ DATABASE_URL, [name]: value })).toThrow(`Set ${name} to `);
 });

@@ -12,9 +12,12 @@ export async function findContender(database: Database, walkerId: string, period
   return found?.rankedAs && found.total ? { walkerId, nickname: found.rankedAs, steps: found.total } : undefined;
 }
 
-function unpackScores(packed: Buffer): Int32Array {
+function unpackScores(base64: string): Int32Array {
+  const bytes = Buffer.from(base64, "base64");
   const size = Int32Array.BYTES_PER_ELEMENT;
-  return new Int32Array(packed.length / size).map((_, index) => packed.readInt32BE(index * size));
+  const scores = new Int32Array(bytes.length / size);
+  for (let index = 0; index < scores.length; index++) scores[index] = bytes.readInt32BE(index * size);
+  return scores;
 }
 
 export function readBoard(database: Database, period: Period, from: CityDate): Promise<Board> {
@@ -32,11 +35,11 @@ export function readBoard(database: Database, period: Period, from: CityDate): P
     .transaction()
     .setIsolationLevel("repeatable read")
     .execute(async (snapshot) => {
-      // As one binary value, since a million rows would each become an object.
-      const all = await sql<{ packed: Buffer | null }>`
-        select string_agg(int4send(steps), '') as packed from ${rankedTotals}
+      // As one packed value, since a million rows would each become an object.
+      const all = await sql<{ packed: string | null }>`
+        select encode(string_agg(int4send(steps), ''), 'base64') as packed from ${rankedTotals}
       `.execute(snapshot);
-      const scores = unpackScores(all.rows[0]?.packed ?? Buffer.alloc(0))
+      const scores = unpackScores(all.rows[0]?.packed ?? "")
         .sort()
         .reverse();
 

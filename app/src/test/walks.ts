@@ -1,4 +1,5 @@
 import { city, haversineM, offsetPosition, pathLengthM, SECOND_MS, type LatLng } from "@machiayumi/contract";
+import { endPoint, filterFixes } from "@/domain/footprints/walk-filter";
 import type { Fix } from "@/services/location";
 import { positionBetween } from "@/utils/position-between";
 
@@ -29,4 +30,10 @@ export function fixesAlong(path: readonly LatLng[], { startAt = 0, pace = STROLL
 /** A fix for each second of sitting still. */
 export function fixesAtRest(place: LatLng, { startAt = 0, seconds = 0, accuracyM = 8 }): Fix[] {
   return Array.from({ length: seconds + 1 }, (_, second) => ({ ...place, t: startAt + second * SECOND_MS, accuracyM }));
+}
+
+/** The distance of a finished walk made of these fixes. */
+export function filteredDistanceM(fixes: readonly Fix[]): number {
+  const { state } = filterFixes(null, fixes);
+  return state ? endPoint(state).distanceM : 0;
 }

@@ -4,7 +4,7 @@ import type { Sql } from "@/services/database";
 import type { Fix } from "@/services/location";
 import { addWalkPoint, findFilterState, readStretches, saveFilterState } from "@/storage/walk-points";
 import { deleteWalk, findRecording, saveFinishedWalk, type Recording, type Walk } from "@/storage/walks";
-import { closingPoint, filterFixes } from "./walk-filter";
+import { endPoint, filterFixes } from "./walk-filter";
 
 const LONGEST_WALK_MS = 6 * HOUR_MS;
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -26,10 +26,9 @@ async function finish(sql: Sql, recording: Recording, now: number): Promise<Walk
     await deleteWalk(sql, recording.id);
     return null;
   }
-  const closing = closingPoint(state);
-  if (closing) await addWalkPoint(sql, recording.id, closing);
+  const last = endPoint(state);
+  if (last !== state.point) await addWalkPoint(sql, recording.id, last);
 
-  const last = closing ?? state.point;
   const reachedLimit = now >= deadlineOf(recording);
   const endedAt = reachedLimit ? last.t : Math.max(now, last.t);
   const walk = { ...recording, endedAt, distanceM: Math.round(last.distanceM), reachedLimit };

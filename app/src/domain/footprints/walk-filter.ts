@@ -21,6 +21,15 @@ function isInReach(from: LatLng, fix: Fix, seconds: number): boolean {
   return haversineM(from, fix) <= SHORTEST_LEASH_M + fix.accuracyM + TOP_PACE_M_PER_S * seconds;
 }
 
+function stepTo(fix: Fix, from: WalkPoint): WalkPoint {
+  return { ...fix, stretch: from.stretch, distanceM: from.distanceM + haversineM(from, fix) };
+}
+
+/** Where the stretch would end now: with the last few metres that thinning and smoothing still hold back. */
+export function endPoint({ point, fix, isMoving }: FilterState): WalkPoint {
+  return isMoving && fix.t > point.t ? stepTo(fix, point) : point;
+}
+
 /** Begins a stretch of path. No line and no distance join it to the point before. */
 function beginStretch(fix: Fix, before?: WalkPoint): FilterState {
   const point = { ...fix, stretch: before ? before.stretch + 1 : 0, distanceM: before?.distanceM ?? 0 };
@@ -31,7 +40,7 @@ function beginStretch(fix: Fix, before?: WalkPoint): FilterState {
 function doubt(state: FilterState, fix: Fix): FilterState {
   const { stray } = state;
   if (!stray || !isInReach(stray, fix, secondsBetween(stray, fix))) return { ...state, stray: fix };
-  return secondsBetween(stray, fix) >= STRAY_BELIEVED_AFTER_S ? beginStretch(fix, state.point) : state;
+  return secondsBetween(stray, fix) >= STRAY_BELIEVED_AFTER_S ? beginStretch(fix, endPoint(state)) : state;
 }
 
 /** A running average of the last few seconds. It trails the walker a little, and so does its time. */
@@ -54,10 +63,6 @@ function pullAnchor(anchor: LatLng, position: LatLng, leashM: number, seconds: n
   };
 }
 
-function stepTo(fix: Fix, from: WalkPoint): WalkPoint {
-  return { ...fix, stretch: from.stretch, distanceM: from.distanceM + haversineM(from, fix) };
-}
-
 function nextPoint(point: WalkPoint, fix: Fix, isMoving: boolean): WalkPoint {
   if (isMoving && haversineM(point, fix) >= POINT_EVERY_M) return stepTo(fix, point);
   // A point that is due by time alone repeats the last position, so it adds no distance.
@@ -68,13 +73,19 @@ function takeFix(state: FilterState, fix: Fix): FilterState {
   if (fix.t <= (state.stray ?? state.fix).t) return state;
   const seconds = secondsBetween(state.fix, fix);
   if (!isInReach(state.position, fix, seconds)) return doubt(state, fix);
-  if (fix.t - state.fix.t > LONGEST_BRIDGED_GAP_MS) return beginStretch(fix, state.point);
+  if (fix.t - state.fix.t > LONGEST_BRIDGED_GAP_MS) return beginStretch(fix, endPoint(state));
 
   const position = smooth(state.position, fix, seconds);
   const leashM = Math.max(SHORTEST_LEASH_M, LEASH_PER_ACCURACY * Math.max(state.point.accuracyM, fix.accuracyM));
   const { anchor, isMoving } = pullAnchor(state.anchor, position, leashM, seconds);
   const point = nextPoint(state.point, position, isMoving);
   return { point, fix, position, anchor, isMoving, stray: null };
+}
+
+function pointsBetween(state: FilterState | null, next: FilterState): WalkPoint[] {
+  if (!state) return [next.point];
+  const points = next.point.stretch === state.point.stretch ? [next.point] : [endPoint(state), next.point];
+  return points.filter(({ t }) => t > state.point.t);
 }
 
 /** Turns a batch of fixes into the points to store. `before` is the state after the last batch, if there was one. */
@@ -84,13 +95,8 @@ export function filterFixes(before: FilterState | null, fixes: readonly Fix[]) {
   let state = before;
   for (const fix of usable) {
     const next = state ? takeFix(state, fix) : beginStretch(fix);
-    if (next.point !== state?.point) points.push(next.point);
+    points.push(...pointsBetween(state, next));
     state = next;
   }
   return { state, points };
-}
-
-/** One more point to end a walk with, for the last few metres that thinning still held back. */
-export function closingPoint({ point, fix, isMoving }: FilterState): WalkPoint | null {
-  return isMoving && fix.t > point.t ? stepTo(fix, point) : null;
 }

@@ -54,8 +54,10 @@ export const test = base.extend<{ officeUrl: string; office: Office; otherTab: O
     const page = await context.newPage();
     await page.addInitScript((chosen) => localStorage.setItem("machiayumi.language", chosen), language);
     page.on("pageerror", (error) => faults.push(error.message));
-    page.on("console", (message) => {
-      if (message.text().includes("Content Security Policy")) faults.push(message.text());
+    await page.addInitScript(() => {
+      addEventListener("securitypolicyviolation", ({ violatedDirective, blockedURI }) => {
+        throw new Error(`The policy's ${violatedDirective} blocked ${blockedURI}.`);
+      });
     });
     await use(officeIn(page, officeUrl, language));
     expect(faults).toEqual([]);

@@ -33,8 +33,6 @@
   :root {
     color-scheme: light dark;
     accent-color: var(--color-primary);
-    /* Keeps a focused field clear of the bars that stick to the window's edges. */
-    scroll-padding-block: 6rem 9rem;
 
     @media (pointer: coarse) {
       --spacing-control: 3rem;

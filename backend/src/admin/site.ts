@@ -38,7 +38,7 @@ export const siteRoutes: FastifyPluginAsync<{ folder?: string }> = async (server
 
   // Every other address is a page, which the browser's router finds.
   server.get("/admin/*", { helmet }, (request, reply) => {
-    if (request.url.startsWith("/admin/api/")) return reply.callNotFound();
+    if (request.url.startsWith("/admin/api/")) throw problem("not_found", "There is no such call.");
     if (!existsSync(folder)) throw problem("not_found", "Build the back office first: npm run build --workspace web");
     return reply.sendFile("index.html", folder);
   });

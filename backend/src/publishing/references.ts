@@ -1,4 +1,4 @@
-import { addDays, cityDateOf, type ContentItems, type ContentKind, ENTRY_GRACE_DAYS } from "@machiayumi/contract";
+import { campaignPhase, cityDateOf, type ContentItems, type ContentKind } from "@machiayumi/contract";
 import { imageOf, spotIdsOf } from "@machiayumi/contract/admin/content";
 import { sql } from "kysely";
 import { findManyContent, selectContent, type StoredContent } from "../content/queries.ts";
@@ -12,7 +12,7 @@ type Candidate = Pick<StoredContent, "item" | "status">;
 
 /** Whether walkers rely on the item's spots, now or later. A campaign shows its stamps until entry closes. */
 export function isInForce({ item, status }: Candidate, now: number): boolean {
-  const isOver = "endsAt" in item && addDays(item.endsAt, ENTRY_GRACE_DAYS) < cityDateOf(now);
+  const isOver = "endsAt" in item && campaignPhase(item, cityDateOf(now)) === "closed";
   return status === "published" && !isOver;
 }
 

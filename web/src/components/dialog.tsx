@@ -32,7 +32,7 @@ export function Dialog({ title, description, onClose, wide = false, children }: 
           <RadixDialog.Content
             onCloseAutoFocus={returnFocus}
             className={cn(
-              "relative m-auto flex w-full flex-col gap-4 rounded-lg bg-panel p-5 shadow-xl outline-none sm:p-6",
+              "relative m-auto flex w-full flex-col gap-4 rounded-lg border border-sunken bg-panel p-5 shadow-xl outline-none sm:p-6",
               wide ? "max-w-3xl" : "max-w-lg",
             )}
           >
@@ -52,5 +52,5 @@ export function Dialog({ title, description, onClose, wide = false, children }: 
 }
 
 export function DialogActions({ children }: { children: ReactNode }) {
-  return <div className="mt-1 flex flex-wrap justify-end gap-2">{children}</div>;
+  return <div className="mt-1 flex flex-wrap justify-end gap-2 max-sm:*:grow">{children}</div>;
 }

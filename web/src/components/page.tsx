@@ -32,7 +32,7 @@ export function Page({ title, description, back, badge, actions, children }: Pro
           </div>
           {description && <p className="mt-1 text-quiet">{description}</p>}
         </div>
-        {actions && <div className="flex flex-wrap gap-2">{actions}</div>}
+        {actions && <div className="flex flex-wrap gap-2 max-sm:grow max-sm:*:grow">{actions}</div>}
       </header>
       {children}
     </div>

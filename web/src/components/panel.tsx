@@ -19,7 +19,7 @@ export function Panel({ title, description, actions, className, children }: Prop
             <h2 className="text-lg font-bold wrap-anywhere">{title}</h2>
             {description && <p className="text-sm leading-relaxed text-quiet">{description}</p>}
           </div>
-          {actions && <div className="flex flex-wrap gap-2">{actions}</div>}
+          {actions && <div className="flex flex-wrap gap-2 max-sm:grow max-sm:*:grow">{actions}</div>}
         </header>
       )}
       {children}

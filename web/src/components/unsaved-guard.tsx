@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useBeforeUnload, useBlocker } from "react-router";
+import { NavigationType, useBeforeUnload, useBlocker } from "react-router";
 import { QuestionDialog } from "./confirm";
 
 /** The `state` of a navigation that follows a save or a deletion, and so needs no question. */
@@ -25,7 +25,7 @@ export function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; 
 export function UnsavedGuard({ when }: { when: boolean }) {
   const blocker = useBlocker(({ currentLocation, nextLocation, historyAction }) => {
     // Back and Forward bring an entry's old state with them.
-    const followsSave = String(historyAction) !== "POP" && nextLocation.state === NOTHING_TO_LOSE;
+    const followsSave = historyAction !== NavigationType.Pop && nextLocation.state === NOTHING_TO_LOSE;
     return when && !followsSave && nextLocation.pathname !== currentLocation.pathname;
   });
 

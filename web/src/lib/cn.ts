@@ -1,5 +1,7 @@
 import { clsx, type ClassValue } from "clsx";
-import { twMerge } from "tailwind-merge";
+import { extendTailwindMerge } from "tailwind-merge";
+
+const twMerge = extendTailwindMerge({ extend: { theme: { spacing: ["control"] } } });
 
 /** Joins class names. Of two Tailwind classes that clash, the later wins. */
 export function cn(...classes: ClassValue[]): string {

@@ -33,6 +33,7 @@ export const en: typeof ja = {
     mileageShop: "Health mileage shop",
     arSpot: "AR spot",
   },
+  phases: { upcoming: "Upcoming", running: "Running", entryOnly: "Taking last entries", closed: "Closed" },
   entryFields: {
     name: "Name",
     kana: "Name in kana",

@@ -31,6 +31,7 @@ export const ja = {
     mileageShop: "健康マイレージ協力店",
     arSpot: "ARスポット",
   },
+  phases: { upcoming: "開催前", running: "開催中", entryOnly: "応募のみ受付中", closed: "終了" },
   entryFields: {
     name: "氏名",
     kana: "ふりがな",

@@ -10,27 +10,34 @@ export function AuditTable({ lines }: { lines: AuditLine[] }) {
   const { t } = useTranslation();
   const format = useFormat();
 
+  const when = ({ at }: AuditLine) => format.dateTime(at);
+  const who = ({ editorName }: AuditLine) => editorName ?? t("audit.command");
+
   const columns: Column<AuditLine>[] = [
-    {
-      header: t("audit.time"),
-      cell: ({ at }) => format.dateTime(at),
-      className: "text-sm whitespace-nowrap text-quiet",
-    },
+    { header: t("audit.time"), cell: when, className: "text-sm whitespace-nowrap text-quiet max-md:hidden" },
     {
       header: t("audit.editor"),
-      cell: ({ editorName, editorEmail }) => (
+      className: "max-md:hidden",
+      cell: (line) => (
         <>
-          <div>{editorName ?? t("audit.command")}</div>
-          <div className="text-sm text-quiet">{editorEmail}</div>
+          <div>{who(line)}</div>
+          <div className="text-sm text-quiet">{line.editorEmail}</div>
         </>
       ),
     },
     {
       header: t("audit.action"),
-      cell: ({ action }) => t(`audit.actions.${action}`),
-      className: "font-bold whitespace-nowrap",
+      cell: (line) => (
+        <>
+          <div className="font-bold">{t(`audit.actions.${line.action}`)}</div>
+          <div className="text-sm text-quiet md:hidden">
+            <div>{who(line)}</div>
+            {when(line)}
+          </div>
+        </>
+      ),
     },
-    { header: t("audit.subject"), cell: (line) => <Subject line={line} />, className: "w-2/5 min-w-48 wrap-anywhere" },
+    { header: t("audit.subject"), cell: (line) => <Subject line={line} />, className: "w-2/5 wrap-anywhere" },
   ];
 
   return <Table label={t("audit.title")} columns={columns} rows={lines} rowKey={({ id }) => id} />;

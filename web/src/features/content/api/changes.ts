@@ -11,7 +11,7 @@ export function useLatestRecord(kind: ContentKind, id: string) {
   return useQuery({
     ...contentQuery(kind, id),
     queryKey: ["editing", kind, id, reader],
-    staleTime: "static",
+    staleTime: ({ state }) => (state.data ? "static" : 0),
     gcTime: 0,
   });
 }

@@ -56,6 +56,8 @@ export function useItemEditor(kind: ContentKind, opened: ContentRecord | undefin
   }
 
   function save(item: Item, { published }: { published: boolean }) {
+    // The last save's "Saved" must not stand beside this one's failure.
+    toast.dismiss();
     dismissError();
     saving.mutate({ item, published, version: saved?.version ?? 0 }, { onSuccess: afterSave });
   }

@@ -61,7 +61,9 @@ export function EditorsPage() {
 function Person({ editor: { name, email } }: { editor: Editor }) {
   return (
     <div className="flex items-center gap-3">
-      <Initial name={name} />
+      <span className="max-sm:hidden">
+        <Initial name={name} />
+      </span>
       <div className="leading-snug wrap-anywhere">
         <div className="font-bold">{name}</div>
         <div className="text-sm text-quiet">{email}</div>

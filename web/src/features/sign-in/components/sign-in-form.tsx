@@ -19,7 +19,13 @@ export function SignInForm({ fixedEmail }: { fixedEmail?: string }) {
   return (
     <Form form={form} onSubmit={signIn.mutate}>
       <TextField name="email" type="email" autoComplete="username" label={t("signIn.email")} readOnly={!!fixedEmail} />
-      <TextField name="password" type="password" autoComplete="current-password" label={t("signIn.password")} />
+      <TextField
+        name="password"
+        type="password"
+        autoComplete="current-password"
+        label={t("signIn.password")}
+        autoFocus={!!fixedEmail}
+      />
       <ProblemCallout error={signIn.error} />
       <Button type="submit" variant="primary" busy={signIn.isPending} className="mt-2">
         {t("signIn.submit")}

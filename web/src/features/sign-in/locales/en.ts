@@ -2,7 +2,7 @@ import type { ja } from "./ja";
 
 export const en: typeof ja = {
   title: "Sign in to the back office",
-  tagline: "Walk, and meet your town.",
+  tagline: "See the town on foot.",
   introduction:
     "From publishing spots and notices to drawing campaign winners, the city's walking app is run from here.",
   email: "Email address",

@@ -32,7 +32,7 @@ export function ActionBar({ editing }: { editing: ItemEditing }) {
     <div className="bottom-0 z-20 flex flex-col gap-3 rounded-lg border border-sunken bg-panel p-3 shadow-[0_0_1rem] shadow-black/15 sm:sticky">
       {Object.keys(errors).length > 0 && <Callout tone="danger">{t("content.editor.invalid")}</Callout>}
       {error && <Refusal error={error} />}
-      <div className="flex flex-wrap items-center justify-end gap-2">
+      <div className="flex flex-wrap items-center justify-end gap-2 max-sm:*:grow">
         <p className="grow px-2 text-sm text-quiet max-sm:basis-full">
           {isDirty ? (
             <span className="font-bold text-accent">{t("content.editor.unsaved")}</span>

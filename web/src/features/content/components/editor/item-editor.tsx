@@ -43,7 +43,8 @@ export function ItemEditor({ kind, opened }: { kind: ContentKind; opened?: Conte
       back={{ to: editing.listPath, label: t(`kinds.${kind}`) }}
     >
       <FormProvider {...form}>
-        <div inert={editing.isSaving} className="flex flex-col gap-4">
+        {/* The scroll margins keep a focused field clear of the bars that stick to the window's edges. */}
+        <div inert={editing.isSaving} className="flex flex-col gap-4 **:scroll-mt-24 **:scroll-mb-36">
           <KindForm key={settledConflicts} saved={saved} />
         </div>
         <ActionBar editing={editing} />

@@ -1,4 +1,4 @@
-import { ENTRY_RETENTION_DAYS, type Campaign } from "@machiayumi/contract";
+import { ENTRY_RETENTION_DAYS, KNOWN_ENTRY_FIELDS, type Campaign } from "@machiayumi/contract";
 import { Plus, X } from "lucide-react";
 import { useState } from "react";
 import { useController } from "react-hook-form";
@@ -8,8 +8,6 @@ import { Choice, Input } from "@/components/form/controls";
 import { Field, FieldError } from "@/components/form/field";
 import { useFieldError } from "@/components/form/use-field-error";
 import { Panel } from "@/components/panel";
-
-const KNOWN_ENTRY_FIELDS = ["name", "kana", "postalCode", "address", "phone", "email"] as const;
 
 export function EntryFormPanel() {
   const { t } = useTranslation();
@@ -34,7 +32,7 @@ export function EntryFormPanel() {
       title={t("content.fields.entryFormFields")}
       description={t("content.campaign.formHint", { days: ENTRY_RETENTION_DAYS })}
     >
-      <div className="grid grid-cols-[repeat(auto-fill,minmax(9.5rem,1fr))] gap-x-2">
+      <div className="grid grid-cols-[repeat(auto-fill,minmax(11rem,1fr))] gap-x-2">
         {KNOWN_ENTRY_FIELDS.map((known) => (
           <Choice
             key={known}

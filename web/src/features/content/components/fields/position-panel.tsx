@@ -52,7 +52,7 @@ export function PositionPanel() {
           </Marker>
         )}
       </PickingMap>
-      <div className="grid grid-cols-2 gap-4" onPaste={pasteBoth} onKeyUp={showPin} onBlur={showPin}>
+      <div className="grid gap-4 sm:grid-cols-2" onPaste={pasteBoth} onKeyUp={showPin} onBlur={showPin}>
         <NumberField name="lat" label={t("content.fields.lat")} />
         <NumberField name="lng" label={t("content.fields.lng")} />
       </div>

@@ -1,10 +1,10 @@
-import { cityDateOf, ENTRY_GRACE_DAYS } from "@machiayumi/contract";
+import { ENTRY_GRACE_DAYS } from "@machiayumi/contract";
 import type { ContentRecord } from "@machiayumi/contract/admin/content";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Callout } from "@/components/callout";
 import { NumberField, TextField } from "@/components/form/fields";
 import { Panel } from "@/components/panel";
+import { useToday } from "@/hooks/use-today";
 import { EntryFormPanel } from "../fields/entry-form-panel";
 import { PicturePanel } from "../fields/picture-panel";
 import { StampSpotsField } from "../fields/spot-fields";
@@ -16,7 +16,7 @@ const LAST_DATE = "9999-12-31";
 
 export function CampaignForm({ saved }: { saved: ContentRecord | undefined }) {
   const { t } = useTranslation();
-  const [today] = useState(() => cityDateOf(Date.now()));
+  const today = useToday();
   const hasBegun = saved?.status === "published" && "startsAt" in saved.item && saved.item.startsAt <= today;
 
   return (

@@ -1,13 +1,15 @@
-import type { Campaign, ContentKind } from "@machiayumi/contract";
+import { campaignPhase, type Campaign, type ContentKind } from "@machiayumi/contract";
 import { AT_ONCE, type ContentRecord } from "@machiayumi/contract/admin/content";
 import { useTranslation } from "react-i18next";
 import type { Column } from "@/components/table";
 import { useFormat } from "@/hooks/use-format";
+import { useToday } from "@/hooks/use-today";
 
 /** The columns between an item's title and its status. */
 export function useKindColumns<Kind extends ContentKind>(kind: Kind): Column<ContentRecord<Kind>>[] {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
 
   const steps = (count: number) => t("content.list.steps", { steps: format.number(count) });
 
@@ -20,6 +22,13 @@ export function useKindColumns<Kind extends ContentKind>(kind: Kind): Column<Con
       </>
     );
   }
+
+  const period = (campaign: Campaign) => (
+    <>
+      <div>{format.period(campaign.startsAt, campaign.endsAt)}</div>
+      <div className="text-sm text-quiet">{t(`phases.${campaignPhase(campaign, today)}`)}</div>
+    </>
+  );
 
   const lastChanged = {
     header: t("content.fields.updatedAt"),
@@ -64,7 +73,7 @@ export function useKindColumns<Kind extends ContentKind>(kind: Kind): Column<Con
       },
     ],
     campaigns: [
-      { header: t("content.list.period"), cell: ({ item }) => format.period(item.startsAt, item.endsAt) },
+      { header: t("content.list.period"), cell: ({ item }) => period(item) },
       {
         header: t("content.list.conditions"),
         cell: ({ item }) => conditions(item),

@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from "fastify";
 import { PgBoss } from "pg-boss";
 import { sweepSignIns } from "../editors/jobs.ts";
 import type { ServerParts } from "../parts.ts";
+import { pushNotices } from "../push/job.ts";
 import { forgetDeletedWalkers } from "../walkers/enrolment.ts";
 import { type Job, recurringJob } from "./job.ts";
 
@@ -12,6 +13,7 @@ const POOL_SIZE = 3;
 const JOBS: Job[] = [
   recurringJob("forget-deleted-walkers", HOURLY, ({ database, clock }) => forgetDeletedWalkers(database, clock.now())),
   sweepSignIns,
+  pushNotices,
 ];
 
 /** Starts the background work, and returns the function that stops it. */

@@ -85,7 +85,7 @@ describe("while recording", () => {
     await happen(() => phone.stroll(0, 150));
 
     expect(await screen.findByText(/^1[34]\d m$/)).toBeOnTheScreen();
-    expect(await screen.findByText("02:00")).toBeOnTheScreen();
+    expect(await screen.findByText("2 min")).toBeOnTheScreen();
   });
 
   test("a strip on the other tabs leads to the switch", async () => {

@@ -3,7 +3,7 @@ import { endPoint, filterFixes } from "@/domain/footprints/walk-filter";
 import type { Fix } from "@/services/location";
 import { positionBetween } from "@/utils/position-between";
 
-export const STROLL_M_PER_S = 1.25;
+const STROLL_M_PER_S = 1.25;
 
 export const northOfCentre = (northM: number) => offsetPosition(city.centre, { northM });
 

@@ -1,5 +1,6 @@
 import { SECOND_MS, textIn, type Route } from "@machiayumi/contract";
 import { useEffect, useState } from "react";
+import { pathOf } from "@/domain/map/places";
 import { fixesAlong } from "@/test/walks";
 import { phone } from "../../stand-ins/phone";
 import { hurryPhoneClock } from "../../stand-ins/time";
@@ -15,12 +16,13 @@ export function FootprintsControls() {
 
   useEffect(() => {
     if (!walking) return;
-    const ahead = fixesAlong(walking.polyline.map(([lat, lng]) => ({ lat, lng }))).filter(
-      (_, second) => second % SECONDS_PER_TICK === 0,
-    );
+    const ahead = fixesAlong(pathOf(walking)).filter((_, second) => second % SECONDS_PER_TICK === 0);
     const timer = setInterval(() => {
       const next = ahead.shift();
-      if (!next) return setWalking(null);
+      if (!next) {
+        setWalking(null);
+        return;
+      }
       hurryPhoneClock(SECONDS_PER_TICK * SECOND_MS);
       phone.location.moveTo(next);
     }, TICK_MS);

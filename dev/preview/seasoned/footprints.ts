@@ -1,5 +1,6 @@
 import { addDays, cityDateOf, instantOfCityDateTime } from "@machiayumi/contract";
 import { recordFixes, startRecording, stopRecording } from "@/domain/footprints/recording";
+import { pathOf } from "@/domain/map/places";
 import type { Session } from "@/domain/session/session";
 import { listContent } from "@/storage/content";
 import { createFakeClock } from "@/test/fakes/clock";
@@ -21,13 +22,7 @@ export async function recordPastWalks(session: Session): Promise<void> {
     const route = routes.find(({ id }) => id === routeId);
     if (!route) continue;
     const startAt = instantOfCityDateTime(`${addDays(today, -daysAgo)}T${time}`);
-    const fixes = withGpsNoise(
-      fixesAlong(
-        route.polyline.map(([lat, lng]) => ({ lat, lng })),
-        { startAt, pace },
-      ),
-      daysAgo,
-    );
+    const fixes = withGpsNoise(fixesAlong(pathOf(route), { startAt, pace }), daysAgo);
     const backThen = { ...session, clock: createFakeClock(startAt) };
 
     await startRecording(backThen, "ja");

@@ -15,7 +15,7 @@ import { LabelledFigure } from "./labelled-figure";
 
 export function WalkSummary({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
-  const stretches = useStretches(walk.id);
+  const stretches = useStretches(walk.id, "finished");
   const { day, span } = useWalkTimes(walk);
   const map = stretches ? (
     <PathMap stretches={stretches} label={t("footprints.detail.map")} style={styles.map} />
@@ -31,7 +31,7 @@ export function WalkSummary({ walk }: { walk: Walk }) {
             <Figure {...distanceParts(walk.distanceM)} variant="figureLarge" color="primary" />
           </LabelledFigure>
           <LabelledFigure label={t("footprints.duration")}>
-            <Figure value={String(minutesOf(walk))} unit={t("footprints.minuteUnit")} variant="figureLarge" />
+            <Figure value={String(minutesOf(walk))} unit={t("footprints.units.minute")} variant="figureLarge" />
           </LabelledFigure>
           <LabelledFigure label={t("footprints.detail.speed")}>
             <Figure value={kmPerHour(walk).toFixed(1)} unit="km/h" variant="figureLarge" />

@@ -1,8 +1,9 @@
-import { HOUR_MS, MINUTE_MS } from "@machiayumi/contract";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@machiayumi/contract";
 import type { Walk } from "@/storage/walks";
 
-export function minutesOf({ startedAt, endedAt }: Pick<Walk, "startedAt" | "endedAt">): number {
-  return Math.max(1, Math.round((endedAt - startedAt) / MINUTE_MS));
+/** Counted between the clock times that are shown beside it, so that the two agree. */
+export function minutesOf({ startedAt, endedAt }: Walk): number {
+  return Math.max(1, Math.floor(endedAt / MINUTE_MS) - Math.floor(startedAt / MINUTE_MS));
 }
 
 export function kmPerHour({ startedAt, endedAt, distanceM }: Walk): number {
@@ -16,8 +17,11 @@ export function totalsOf(walks: readonly Walk[]) {
   };
 }
 
-/** As on a stopwatch: 07:05, and 1:07:05 from the first hour on. */
-export function stopwatchText(elapsedMs: number): string {
-  const time = new Date(Math.max(0, elapsedMs)).toISOString().slice(11, 19);
-  return time.replace(/^00:|^0/, "");
+/** Minutes and seconds, and from the first hour on, hours and minutes. */
+export function elapsedParts(elapsedMs: number): { value: number; unit: "hour" | "minute" | "second" }[] {
+  const whole = (unitMs: number) => Math.floor(Math.max(0, elapsedMs) / unitMs);
+  const minutes = { value: whole(MINUTE_MS) % 60, unit: "minute" } as const;
+  return elapsedMs < HOUR_MS
+    ? [minutes, { value: whole(SECOND_MS) % 60, unit: "second" }]
+    : [{ value: whole(HOUR_MS), unit: "hour" }, minutes];
 }

@@ -11,8 +11,9 @@ export const useWalks = () => useStored("walks", ["finished"], listWalks);
 export const useOutline = (walkId: string) =>
   useStored("walks", ["outline", walkId], (sql) => readOutline(sql, walkId));
 
-export function useStretches(walkId: string) {
-  return useStored("walk_points", ["stretches", walkId], (sql) => readStretches(sql, walkId));
+/** `state` keeps a finished walk from opening with the part of its path that the live panel last read. */
+export function useStretches(walkId: string, state: "recording" | "finished") {
+  return useStored("walk_points", ["stretches", walkId, state], (sql) => readStretches(sql, walkId));
 }
 
 /** Null until the walk has a position. */

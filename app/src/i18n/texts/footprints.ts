@@ -25,6 +25,7 @@ export const footprints = defineTexts({
       recording: "あしあとを記録中",
       paused: "あしあとの記録を中断中",
       since: "{{time}}から",
+      elapsed: "経過時間",
       searching: "現在地を確認しています。空の見える場所では、見つかりやすくなります。",
     },
     access: {
@@ -53,7 +54,7 @@ export const footprints = defineTexts({
     duration: "時間",
     minutes: "{{minutes}}分",
     hoursAndMinutes: "{{hours}}時間{{minutes}}分",
-    minuteUnit: "分",
+    units: { hour: "時間", minute: "分", second: "秒" },
     timeSpan: "{{from}}〜{{to}}",
     totals: { title: "これまでのあしあと", walks_one: "{{count}}回", walks_other: "{{count}}回" },
     detail: {
@@ -93,6 +94,7 @@ export const footprints = defineTexts({
       recording: "Recording footprints",
       paused: "Footprints are paused",
       since: "Since {{time}}",
+      elapsed: "Time so far",
       searching: "Looking for your position. It is easier to find under open sky.",
     },
     access: {
@@ -121,7 +123,7 @@ export const footprints = defineTexts({
     duration: "Time",
     minutes: "{{minutes}} min",
     hoursAndMinutes: "{{hours}} h {{minutes}} min",
-    minuteUnit: "min",
+    units: { hour: "h", minute: "min", second: "s" },
     timeSpan: "{{from}} – {{to}}",
     totals: { title: "Your walks so far", walks_one: "{{count}} walk", walks_other: "{{count}} walks" },
     detail: {

@@ -8,7 +8,7 @@ import {
 import { logFailure } from "@/utils/errors";
 import type { Fix, LocationService } from ".";
 
-export interface LocationReading {
+interface LocationReading {
   coords: Pick<LocationObjectCoords, "latitude" | "longitude" | "accuracy">;
   /** iOS gives fractions of a millisecond. */
   timestamp: number;

@@ -1,5 +1,4 @@
 import {
-  Accuracy,
   ActivityType,
   hasStartedLocationUpdatesAsync,
   startLocationUpdatesAsync,
@@ -7,32 +6,37 @@ import {
   type LocationObject,
 } from "expo-location";
 import { LocationProfile, LocationUpdatesHandle, type Position } from "expo-location/next";
-import { defineTask } from "expo-task-manager";
+import { defineTask, type TaskManagerTaskExecutor } from "expo-task-manager";
 import { LIGHT_COLORS } from "@/constants/colors";
 import { logFailure } from "@/utils/errors";
 import { createQueue } from "@/utils/one-at-a-time";
 import type { Tracker } from ".";
-import { EVERY_FIX, fixOf, type LocationReading } from "../location/phone-location";
+import { EVERY_FIX, fixOf } from "../location/phone-location";
 
 const TASK = "footprints";
 
 // Starting and stopping take two calls each, which must not interleave.
 const inTurn = createQueue();
 
-// expo-location's own defineLocationTask does not wait for its callback, so the app could be suspended mid-write.
-function defineTrackerTask<Data>(fixesIn: (data: Data) => LocationReading[]): Tracker["deliverTo"] {
-  return (receive) =>
-    defineTask<Data>(TASK, async ({ data, error }) => {
-      if (error) logFailure(error);
-      else await receive(fixesIn(data).map(fixOf));
-    });
+function unlessFailed<Data>(work: (data: Data) => Promise<unknown>): TaskManagerTaskExecutor<Data> {
+  return async ({ data, error }) => {
+    if (error) logFailure(error);
+    else await work(data);
+  };
+}
+
+function fixOfPosition({ coordinates, horizontalAccuracy, timestamp }: Position) {
+  return fixOf({ coords: { ...coordinates, accuracy: horizontalAccuracy }, timestamp });
 }
 
 /** For iOS, on Core Location's live updates, which keep coming from a phone in a pocket. */
 export const liveTracker: Tracker = {
-  deliverTo: defineTrackerTask(({ coordinates, horizontalAccuracy, timestamp }: Position) => [
-    { coords: { ...coordinates, accuracy: horizontalAccuracy }, timestamp },
-  ]),
+  // expo-location's own defineLocationTask does not wait for its callback, so the app could be suspended mid-write.
+  deliverTo: (receive) =>
+    defineTask(
+      TASK,
+      unlessFailed((position: Position) => receive([fixOfPosition(position)])),
+    ),
   start: () =>
     inTurn(async () => {
       const updates = new LocationUpdatesHandle(TASK);
@@ -45,7 +49,11 @@ export const liveTracker: Tracker = {
 
 /** For Android, as a foreground service. It also runs on iOS, should live updates disappoint there. */
 export const classicTracker: Tracker = {
-  deliverTo: defineTrackerTask(({ locations }: { locations: LocationObject[] }) => locations),
+  deliverTo: (receive) =>
+    defineTask(
+      TASK,
+      unlessFailed(({ locations }: { locations: LocationObject[] }) => receive(locations.map(fixOf))),
+    ),
   start: ({ title, body }) =>
     inTurn(() =>
       startLocationUpdatesAsync(TASK, {

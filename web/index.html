@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
+    <!-- Stops a request for /favicon.ico. <App> adds the logo, which lies outside this folder. -->
+    <link rel="icon" href="data:," />
   </head>
   <body>
     <div id="root"></div>

@@ -1,4 +1,5 @@
 import path from "node:path";
+import { city } from "@machiayumi/contract";
 import { expect, test, type Office } from "../support/office.ts";
 
 const PICTURE = path.join(import.meta.dirname, "../../app/src/assets/brand/logo.png");
@@ -28,6 +29,15 @@ test("a spot's position can be typed in full-width digits", async ({ office }) =
   await office.field("Latitude").fill("３３．０２５");
   await office.field("Longitude").fill("１３０．４３５");
   expect(await saveDraft(office)).toMatchObject({ lat: 33.025, lng: 130.435 });
+});
+
+test("a spot is placed by a click on the city's map", async ({ office }) => {
+  const { west, south, east, north } = city.bounds;
+  await office.open("/spots/new");
+  await office.field("Name (Japanese)").fill("休憩所");
+  await (await drawnMap(office)).click();
+  const { lat, lng } = await saveDraft(office);
+  expect([lat, lng]).toEqual([expect.closeTo((south + north) / 2, 3), expect.closeTo((west + east) / 2, 3)]);
 });
 
 test("a route is drawn by keyboard, with a wrong point undone", async ({ office }) => {

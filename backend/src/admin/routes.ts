@@ -1,11 +1,15 @@
 import cookie from "@fastify/cookie";
 import { auditRoutes } from "../audit/routes.ts";
+import { drawRoutes } from "../draws/routes.ts";
 import { editorRoutes } from "../editors/routes.ts";
 import { sessionRoutes, signInRoute } from "../editors/session-routes.ts";
 import { importRoutes } from "../imports/routes.ts";
+import { overviewRoutes } from "../overview/routes.ts";
+import { participationRoutes } from "../participation/routes.ts";
 import type { Routes } from "../parts.ts";
 import { pictureRoutes } from "../publishing/picture-routes.ts";
 import { publishingRoutes } from "../publishing/routes.ts";
+import { fairPlayRoutes } from "../review/admin-routes.ts";
 import { requireEditor } from "./guards.ts";
 import { siteRoutes } from "./site.ts";
 

@@ -5,6 +5,7 @@ import { type Actor, recordAudit } from "../audit/record.ts";
 import { findContent, type StoredContent } from "../content/queries.ts";
 import { deleteDraft, saveContent, withContentLock } from "../content/store.ts";
 import type { Database } from "../database/database.ts";
+import { checkStaysClosed } from "../draws/hold-draw.ts";
 import { adminProblem } from "../http/problem.ts";
 import { getRecord, isAhead, toRecord } from "./records.ts";
 import { checkImage, checkSpotIsFree, checkSpots, isInForce } from "./references.ts";
@@ -42,6 +43,7 @@ export function applyChange(
     // A refusal rolls the write back.
     await checkImage(transaction, item);
     await checkSpots(transaction, after, now);
+    if ("endsAt" in item) await checkStaysClosed(transaction, item, now);
     if (kind === "spots" && !change.published)
       await checkSpotIsFree(transaction, id, (user) => isInForce(user, now), now);
 

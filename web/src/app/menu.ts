@@ -1,6 +1,16 @@
 import { CONTENT_KINDS } from "@machiayumi/contract";
 import type { ParseKeys } from "i18next";
-import { FileSpreadsheet, FileUp, ScrollText, Users, type LucideIcon } from "lucide-react";
+import {
+  ChartColumn,
+  FileSpreadsheet,
+  FileUp,
+  QrCode,
+  ScrollText,
+  ShieldCheck,
+  Ticket,
+  Users,
+  type LucideIcon,
+} from "lucide-react";
 import { KIND_ICONS } from "@/config/icons";
 import { paths } from "@/config/paths";
 
@@ -10,6 +20,15 @@ interface MenuGroup {
 }
 
 export const MENU: MenuGroup[] = [
+  {
+    label: "shell.groups.operations",
+    items: [
+      { to: paths.home, label: "overview.title", icon: ChartColumn },
+      { to: paths.participation, label: "participation.title", icon: Ticket },
+      { to: paths.posters, label: "posters.title", icon: QrCode },
+      { to: paths.fairPlay, label: "fairPlay.title", icon: ShieldCheck },
+    ],
+  },
   {
     label: "shell.groups.content",
     items: CONTENT_KINDS.map((kind) => ({

@@ -1,6 +1,6 @@
 import { CONTENT_KINDS, type ContentKind } from "@machiayumi/contract";
 import type { ComponentType } from "react";
-import { Navigate, type RouteObject } from "react-router";
+import type { RouteObject } from "react-router";
 import { paths } from "@/config/paths";
 import { SignOutPage } from "@/features/sign-in/components/sign-out-page";
 
@@ -28,7 +28,22 @@ function contentPages(kind: ContentKind): RouteObject[] {
 }
 
 export const pages: RouteObject[] = [
-  { path: paths.home, element: <Navigate replace to={paths.contentList("spots")} /> },
+  page(paths.home, async () => (await import("@/features/overview/components/overview-page")).OverviewPage),
+  page(
+    paths.participation,
+    async () => (await import("@/features/participation/components/participation-list-page")).ParticipationListPage,
+  ),
+  page(
+    paths.campaignParticipation(":id"),
+    async () => (await import("@/features/participation/components/participation-page")).ParticipationPage,
+  ),
+  page(paths.posters, async () => (await import("@/features/posters/components/posters-page")).PostersPage),
+  page(paths.spotPoster(":id"), async () => (await import("@/features/posters/components/print-pages")).SpotPosterPage),
+  page(
+    paths.campaignPosters(":id"),
+    async () => (await import("@/features/posters/components/print-pages")).CampaignPostersPage,
+  ),
+  page(paths.fairPlay, async () => (await import("@/features/fair-play/components/fair-play-page")).FairPlayPage),
   ...CONTENT_KINDS.flatMap(contentPages),
   page(paths.importSpots, async () => (await import("@/features/imports/components/spot-import-page")).SpotImportPage),
   page(

@@ -4,11 +4,13 @@ import { useLanguage } from "@/lib/language";
 function formatsIn(locale: string, rangeMark: string) {
   // The city's wall clock is written as if it were UTC, so the computer's own zone never moves it.
   const dates = new Intl.DateTimeFormat(locale, { year: "numeric", month: "short", day: "numeric", timeZone: "UTC" });
+  const monthDays = new Intl.DateTimeFormat(locale, { month: "short", day: "numeric", timeZone: "UTC" });
   const numbers = new Intl.NumberFormat(locale);
   const date = (day: CityDate) => dates.format(new Date(day));
 
   return {
     date,
+    monthDay: (day: CityDate) => monthDays.format(new Date(day)),
     period: (from: CityDate, to: CityDate) => date(from) + rangeMark + date(to),
     number: (value: number) => numbers.format(value),
     /** An ISO instant, in city time. */

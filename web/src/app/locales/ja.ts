@@ -1,7 +1,11 @@
 import { ja as audit } from "../../features/audit/locales/ja";
 import { ja as content } from "../../features/content/locales/ja";
 import { ja as editors } from "../../features/editors/locales/ja";
+import { ja as fairPlay } from "../../features/fair-play/locales/ja";
 import { ja as imports } from "../../features/imports/locales/ja";
+import { ja as overview } from "../../features/overview/locales/ja";
+import { ja as participation } from "../../features/participation/locales/ja";
+import { ja as posters } from "../../features/posters/locales/ja";
 import { ja as signIn } from "../../features/sign-in/locales/ja";
 import { ja as shared } from "../../locales/ja";
 
@@ -10,7 +14,19 @@ export const ja = {
   audit,
   content,
   editors,
+  fairPlay,
   imports,
+  overview,
+  participation,
+  posters,
   signIn,
-  problems: { ...shared.problems, ...content.problems, ...editors.problems, ...signIn.problems },
+  validation: { ...shared.validation, ...overview.validation },
+  problems: {
+    ...shared.problems,
+    ...content.problems,
+    ...editors.problems,
+    ...fairPlay.problems,
+    ...participation.problems,
+    ...signIn.problems,
+  },
 };

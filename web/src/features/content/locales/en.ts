@@ -85,6 +85,8 @@ export const en: typeof ja = {
     inEnglish: "{{field}} (English)",
   },
   editor: {
+    posters: "QR posters",
+    participation: "Entries and draws",
     saveDraft: "Save draft",
     saveHidden: "Save without publishing",
     publish: "Publish",

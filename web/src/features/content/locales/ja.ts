@@ -83,6 +83,8 @@ export const ja = {
     inEnglish: "{{field}}（英語）",
   },
   editor: {
+    posters: "QRポスター",
+    participation: "応募と抽選",
     saveDraft: "下書き保存",
     saveHidden: "非公開のまま保存",
     publish: "公開する",

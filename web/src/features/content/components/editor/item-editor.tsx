@@ -17,6 +17,7 @@ import { SpotForm } from "../forms/spot-form";
 import { StatusBadge } from "../status-badge";
 import { ActionBar } from "./action-bar";
 import { ConflictDialog } from "./conflict-dialog";
+import { RelatedPages } from "./related-pages";
 
 const FORMS: Record<ContentKind, ComponentType<{ saved: ContentRecord | undefined }>> = {
   spots: SpotForm,
@@ -40,6 +41,7 @@ export function ItemEditor({ kind, opened }: { kind: ContentKind; opened?: Conte
     <Page
       title={saved ? textIn(language, saved, "title") : t(`content.kinds.${kind}.add`)}
       badge={saved && <StatusBadge status={saved.status} />}
+      actions={saved && <RelatedPages record={saved} />}
       back={{ to: editing.listPath, label: t(`kinds.${kind}`) }}
     >
       <FormProvider {...form}>

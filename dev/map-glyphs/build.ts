@@ -1,6 +1,6 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { MAP_FONT } from "@machiayumi/contract/map/font";
-import { open } from "fontkit";
+import { create } from "fontkit";
 import { codePointsByRange, glyphFor } from "./characters.ts";
 import { distanceFieldOf } from "./distance-field.ts";
 import { glyphFile } from "./glyph-file.ts";
@@ -11,7 +11,7 @@ const OUTPUT = new URL("../../app/src/assets/map/glyphs/", import.meta.url);
 /** MapLibre scales every label from glyphs of this size. */
 const EM_PX = 24;
 
-const font = await open(new URL(import.meta.resolve(FONT_FILE)));
+const font = create(await readFile(new URL(import.meta.resolve(FONT_FILE))));
 if ("fonts" in font) throw new Error(`${FONT_FILE} holds several fonts.`);
 const pixelsPerUnit = EM_PX / font.unitsPerEm;
 

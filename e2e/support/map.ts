@@ -8,7 +8,7 @@ export function mapOf(page: Page, app: Preview) {
   async function settle() {
     // A change takes a moment to reach the map, which is not busy until then.
     await page.waitForTimeout(300);
-    await expect(map).toHaveAttribute("aria-busy", "false", { timeout: 90_000 });
+    await expect(map).toHaveAttribute("aria-busy", "false", { timeout: 60_000 });
   }
 
   async function pointAt(right = 0, down = 0) {

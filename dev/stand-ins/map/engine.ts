@@ -5,8 +5,8 @@ import { FileSource, PMTiles, Protocol } from "pmtiles";
 import { PIN_SIZE } from "@/constants/pins";
 import { PIN_IMAGES } from "@/services/map/pin-images";
 
-// Expo's Metro bundles the named module as a web worker, and gives its address.
-declare const require: { unstable_resolveWorker: (module: string) => string };
+// metro.config.cjs puts it there.
+const WORKER_URL = "/dist/maplibre-gl-worker.mjs";
 
 export const TILES_NAME = "city.pmtiles";
 
@@ -16,7 +16,7 @@ async function start() {
   const archives = new Protocol();
   archives.add(new PMTiles(new FileSource(new File([archive], TILES_NAME))));
   mapLibre.addProtocol("pmtiles", archives.tile);
-  mapLibre.setWorkerUrl(require.unstable_resolveWorker("maplibre-gl/dist/maplibre-gl-worker.mjs"));
+  mapLibre.setWorkerUrl(WORKER_URL);
   return mapLibre;
 }
 

@@ -11,6 +11,8 @@ import { MAX_ZOOM } from "@/constants/zoom";
 export type OverlayLayer = CircleLayerSpecification | LineLayerSpecification | SymbolLayerSpecification;
 type Filter = NonNullable<OverlayLayer["filter"]>;
 
+/** A paler indigo that stands out on both the light and the dark ground. */
+const PLAIN_LINE_COLOR = "#5F7DB3";
 const ROUNDED = { "line-cap": "round", "line-join": "round" } as const;
 const IS_CLUSTER: Filter = ["has", "cluster_id"];
 const IS_PIN: Filter = ["has", "pin"];
@@ -50,7 +52,7 @@ function lineLayers({ primary, accent, panel }: Colors): OverlayLayer[] {
     return { id: `line-${look}`, type: "circle", source: "lines", filter: looks(look), paint };
   };
   return [
-    line("plain-line", "plain", { "line-color": primary, "line-width": 3.5, "line-opacity": 0.75 }),
+    line("plain-line", "plain", { "line-color": PLAIN_LINE_COLOR, "line-width": 4 }),
     line("featured-line-edge", "featured", { "line-color": panel, "line-width": 10 }),
     line("featured-line", "featured", { "line-color": primary, "line-width": 6 }),
     line("measuring-line-edge", "measuring", { "line-color": panel, "line-width": 8 }),

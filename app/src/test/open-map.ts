@@ -1,0 +1,9 @@
+import { happen, openApp, press } from "./open-app";
+import type { TestPhone } from "./test-phone";
+
+/** Starts the whole app and goes to the Map tab. */
+export async function openMap(phone: TestPhone): Promise<void> {
+  await openApp(phone);
+  await press("Map", "tab");
+  await happen();
+}

@@ -5,13 +5,13 @@ import { LabelledValue } from "@/components/campaigns/labelled-value";
 import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
 import { Panel } from "@/components/layout/panel";
-import { Banner } from "@/components/status/banner";
 import { enterCampaign } from "@/domain/campaigns/enter";
 import type { Answer } from "@/hooks/campaigns/use-entry-form";
 import { useLanguage } from "@/hooks/display/use-language";
 import { useAction } from "@/hooks/session/use-action";
 import { ConsentPanel } from "./consent-panel";
 import { EntryStage } from "./entry-stage";
+import { FailureDialog } from "./failure-dialog";
 
 interface Props {
   campaign: Campaign;
@@ -23,8 +23,9 @@ export function ReviewStage({ campaign, answers, onEdit }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const [agreed, setAgreed] = useState(false);
-  const { mutate, isPending, data: failure } = useAction(enterCampaign);
+  const { mutate, reset, isPending, data: failure } = useAction(enterCampaign);
   const fields = Object.fromEntries(answers.map(({ field, value }) => [field, value]));
+  const send = () => mutate({ campaignId: campaign.id, fields });
 
   return (
     <EntryStage stage="review">
@@ -43,19 +44,8 @@ export function ReviewStage({ campaign, answers, onEdit }: Props) {
         )}
       </Panel>
       <ConsentPanel agreed={agreed} onChange={setAgreed} />
-      {failure && (
-        <Banner
-          tone="error"
-          title={t(failure === "offline" ? "common.offline" : "entry.notSent")}
-          message={t(`entry.failures.${failure}`)}
-        />
-      )}
-      <Button
-        label={t("entry.send")}
-        disabled={!agreed}
-        busy={isPending}
-        onPress={() => mutate({ campaignId: campaign.id, fields })}
-      />
+      <Button label={t("entry.send")} disabled={!agreed} busy={isPending} onPress={send} />
+      {failure && <FailureDialog failure={failure} onRetry={send} onClose={reset} />}
     </EntryStage>
   );
 }

@@ -1,5 +1,6 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { AccessibilityInfo, ActivityIndicator } from "react-native";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
@@ -11,6 +12,12 @@ import { useColors } from "@/hooks/display/use-colors";
 export function ScanStatus({ isBusy, sawOtherCode }: { isBusy: boolean; sawOtherCode: boolean }) {
   const { t } = useTranslation();
   const colors = useColors();
+
+  // No dialog opens for this outcome, so nothing else would draw a screen reader to it.
+  useEffect(() => {
+    if (sawOtherCode) AccessibilityInfo.announceForAccessibility(t("scan.notAppCode.title"));
+  }, [sawOtherCode, t]);
+
   if (isBusy) {
     return (
       <Panel>

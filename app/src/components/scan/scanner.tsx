@@ -13,8 +13,8 @@ import { TorchSwitch } from "./torch-switch";
 import { Viewfinder } from "./viewfinder";
 
 function Outcome({ outcome, retry, dismiss }: ReturnType<typeof useScanner>) {
-  switch (outcome?.kind) {
-    case undefined:
+  if (!outcome) return null;
+  switch (outcome.kind) {
     case "not_app_code":
       return null;
     case "spot":

@@ -1,4 +1,4 @@
-import { stampOf, textIn } from "@machiayumi/contract";
+import { textIn } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Confetti } from "@/components/album/confetti";
@@ -20,14 +20,13 @@ interface Props {
   onClose: () => void;
 }
 
-export function StampDialog({ outcome: { campaign, spot, isNew }, onClose }: Props) {
+export function StampDialog({ outcome: { campaign, spot, checkin, isNew }, onClose }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
   const leaveForCampaign = useLeaveForCampaign();
   const standing = useStanding(campaign);
-  const checkin = standing && stampOf(campaign, standing.checkins, spot.id);
-  if (!checkin) return null;
+  if (!standing) return null;
 
   const place = campaign.requiredCheckins.indexOf(spot.id);
   const stamp = <Stamp emblem={emblemOf(spot)} place={place} at={checkin.at} size={168} />;

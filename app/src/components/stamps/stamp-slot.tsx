@@ -38,7 +38,7 @@ export function StampSlot({ spotId, place, stamp, me, onPress }: Props) {
     <Touchable
       aria-label={[name, state, distance && t("spots.distanceFromMe", { distance })].filter(Boolean).join(", ")}
       disabled={!spot}
-      onPress={spot && (() => onPress(spot))}
+      onPress={spot ? () => onPress(spot) : undefined}
       style={[styles.slot, isLargeText && styles.wide]}
     >
       {stamp ? (

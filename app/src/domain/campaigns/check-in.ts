@@ -5,6 +5,7 @@ import {
   nearestFirst,
   stampOf,
   type Campaign,
+  type Checkin,
   type Spot,
 } from "@machiayumi/contract";
 import { postCheckin } from "@/api/campaigns";
@@ -24,6 +25,7 @@ export interface StampOutcome {
   kind: "stamp";
   campaign: Campaign;
   spot: Spot;
+  checkin: Checkin;
   /** False when the walker had this stamp already. */
   isNew: boolean;
 }
@@ -47,7 +49,8 @@ const SERVER_REFUSALS = [
 
 async function locationRefusal({ permissions, location }: Session): Promise<LocationRefusal | null> {
   if ((await location.precision()) === "off") return "location_off";
-  if ((await permissions.location.request()) !== "granted") return "location_denied";
+  const { check, request } = permissions.location;
+  if ((await check()) !== "granted" && (await request()) !== "granted") return "location_denied";
   // The prompt is where a walker chooses an approximate position, so this is read after it.
   return (await location.precision()) === "approximate" ? "location_approximate" : null;
 }
@@ -65,10 +68,12 @@ async function stampNearestSpot(session: Session, campaign: Campaign, fix: Fix):
   if (refusal) return { kind: refusal, campaign, spot, distanceM };
 
   const before = progressIn(await listProgress(db), campaign.id);
-  const { lat, lng, accuracyM } = fix;
+  const request = { spotId: spot.id, lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM };
   try {
-    await advanceProgress(session, () => postCheckin(api, campaign.id, { spotId: spot.id, lat, lng, accuracyM }));
-    return { kind: "stamp", campaign, spot, isNew: !stampOf(campaign, before.checkins, spot.id) };
+    const after = await advanceProgress(session, () => postCheckin(api, campaign.id, request));
+    const checkin = after.checkins.find(({ spotId }) => spotId === spot.id);
+    if (!checkin) throw new Error("The server accepted a check-in and gave no stamp.");
+    return { kind: "stamp", campaign, spot, checkin, isNew: !stampOf(campaign, before.checkins, spot.id) };
   } catch (error) {
     const kind = SERVER_REFUSALS.find((code) => isRefusal(error, code));
     if (!kind) throw error;

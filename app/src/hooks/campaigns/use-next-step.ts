@@ -17,5 +17,5 @@ export function useNextStep({ campaign, phase, entered, canEnter, stepsLeft, sta
   const steps = t("steps.count", { count: stepsLeft });
   const stamps = t("campaigns.stampCount", { count: stampsLeft });
   if (stepsLeft > 0 && stampsLeft > 0) return t("campaigns.next.both", { steps, stamps });
-  return t("campaigns.next.one", { left: stepsLeft > 0 ? steps : stamps });
+  return stepsLeft > 0 ? t("campaigns.next.steps", { steps }) : t("campaigns.next.stamps", { stamps });
 }

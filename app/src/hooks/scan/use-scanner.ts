@@ -1,4 +1,6 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
+import { QUERY_KEYS } from "@/constants/query-keys";
 import { createCodeGate } from "@/domain/scan/code-gate";
 import { readCode } from "@/domain/scan/read-code";
 import { useAction } from "@/hooks/session/use-action";
@@ -7,6 +9,7 @@ import { useSession } from "@/hooks/session/use-session";
 /** Turns the camera's stream of reports into one outcome for each code that is held up to it. */
 export function useScanner() {
   const { clock, haptics } = useSession();
+  const queries = useQueryClient();
   const [gate] = useState(() => createCodeGate(clock));
   const { mutate, reset, data: outcome, variables: lastText = "", isPending: isBusy } = useAction(readCode);
 
@@ -19,6 +22,8 @@ export function useScanner() {
         else if (kind !== "stamp") haptics.warning();
       },
       onError: gate.reopen,
+      // A check-in may have asked for location, and other screens show distances once it is allowed.
+      onSettled: () => void queries.invalidateQueries({ queryKey: QUERY_KEYS.phone() }),
     });
   }
 

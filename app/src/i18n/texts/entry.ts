@@ -37,7 +37,7 @@ export const entry = defineTexts({
     send: "応募する",
     notSent: "応募できませんでした",
     failures: {
-      offline: "入力した内容は残っています。通信できる場所で、もう一度「応募する」を押してください。",
+      offline: "入力した内容は残っています。通信できる場所で、もう一度お試しください。",
       unknown_campaign: "このキャンペーンは公開を終了しました。",
       campaign_not_started: "このキャンペーンは、まだ始まっていません。",
       entry_closed: "応募の締め切りを過ぎています。",

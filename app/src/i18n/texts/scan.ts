@@ -3,10 +3,13 @@ import { defineTexts } from "../define-texts";
 export const scan = defineTexts({
   ja: {
     title: "QRコードを読み取る",
-    aim: "立ち止まって、案内板のQRコードを枠の中に写してください。",
-    busy: "確認しています。そのままお待ちください。",
+    aim: "立ち止まって、案内板のQRコードを\n枠の中に写してください。",
+    busy: "確認しています。\nそのままお待ちください。",
     torch: "ライト",
-    notAppCode: { title: "このアプリのコードではありません", message: "市の案内板にあるQRコードを写してください。" },
+    notAppCode: {
+      title: "このアプリのコードではありません",
+      message: "市の案内板やポスターにあるQRコードを写してください。",
+    },
     camera: {
       title: "カメラを使います",
       ask: "QRコードを読み取るには、カメラの許可が必要です。映像は保存も送信もしません。",

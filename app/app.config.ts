@@ -30,6 +30,7 @@ const config: ExpoConfig = {
   android: {
     package: city.appId,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: brand("adaptive-foreground"),
       monochromeImage: brand("adaptive-monochrome"),
@@ -64,7 +65,7 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-media-library", { photosPermission: false, granularPermissions: [] }],
-    ["expo-notifications", { icon: brand("notification"), color: INDIGO }],
+    ["expo-notifications", { icon: brand("notification"), color: INDIGO, defaultChannel: "notices" }],
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-sensors",
     [

@@ -1,5 +1,6 @@
 import { notifyManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
+import { act } from "react";
 
 // There is no second runtime here. This is the library's own stand-in for it.
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -13,10 +14,8 @@ for (const name of ["Segmenter", "PluralRules", "RelativeTimeFormat", "ListForma
 
 // Reads from SQLite land between a test's steps, as they do on a phone. Tests wait for their results with findBy.
 notifyManager.setNotifyFunction((notify) => {
-  const expectsAct = globalThis.IS_REACT_ACT_ENVIRONMENT;
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  notify();
-  globalThis.IS_REACT_ACT_ENVIRONMENT = expectsAct;
+  if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(notify);
+  else notify();
 });
 
 // A test that passes never waits this long; a busy machine may need it.

@@ -19,6 +19,7 @@ await Promise.all([
   drawing("logo", 1024).toFile(asset("splash.png")),
   drawing("logo", 192).toFile(asset("logo.png")),
   drawing("welcome", 1080).webp(CRISP_WEBP).toFile(asset("welcome.webp")),
+  drawing("footprints", 1080).webp(CRISP_WEBP).toFile(asset("footprints.webp")),
   drawing("stop-to-look", 1080).webp(CRISP_WEBP).toFile(asset("stop-to-look.webp")),
   sharp(path.join(CAMERA, "street.svg")).webp(CRISP_WEBP).toFile(path.join(CAMERA, "street.webp")),
 ]);

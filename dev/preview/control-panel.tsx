@@ -1,7 +1,12 @@
 import { ScrollView, StyleSheet } from "react-native";
+import { ArControls } from "./controls/ar-controls";
+import { FootprintsControls } from "./controls/footprints-controls";
+import { MapControls } from "./controls/map-controls";
 import { NetworkControls } from "./controls/network-controls";
+import { NoticeControls } from "./controls/notice-controls";
 import { PermissionControls } from "./controls/permission-controls";
 import { PositionControls } from "./controls/position-controls";
+import { QrControls } from "./controls/qr-controls";
 import { StepControls } from "./controls/step-controls";
 import { TimeControls } from "./controls/time-controls";
 import { WalkerControls } from "./controls/walker-controls";
@@ -14,6 +19,11 @@ export function ControlPanel() {
       <WalkerControls />
       <StepControls />
       <PositionControls />
+      <QrControls />
+      <FootprintsControls />
+      <ArControls />
+      <MapControls />
+      <NoticeControls />
       <TimeControls />
       <NetworkControls />
       <PermissionControls />

@@ -7,6 +7,7 @@ import { startTime } from "../stand-ins/time";
 import { appIsRunning } from "./app-switch";
 import { ControlPanel } from "./control-panel";
 import { Note, Section } from "./kit";
+import { NotificationBanners } from "./notification-banners";
 import { PhoneFrame } from "./phone-frame";
 import { SystemScreens } from "./system-screens";
 
@@ -58,6 +59,7 @@ export function Preview() {
       <PhoneFrame framed={isWide}>
         {isRunning && <App services={services} />}
         <SystemScreens />
+        <NotificationBanners />
       </PhoneFrame>
       {isWide ? (
         <View style={styles.side}>

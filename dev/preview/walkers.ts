@@ -5,9 +5,13 @@ import { openSession } from "@/domain/session/open-session";
 import { syncEverything } from "@/domain/sync/sync";
 import { PERMISSION_NAMES } from "@/services/permissions";
 import { listUnlockedPhotos, markCelebrated } from "@/storage/unlocked-photos";
+import { logFailure } from "@/utils/errors";
 import { phone, resetMemory } from "../stand-ins/phone";
 import { services } from "../stand-ins/services";
 import { returnToRealTime } from "../stand-ins/time";
+import { collectSeasonedStamps } from "./seasoned/campaigns";
+import { recordPastWalks } from "./seasoned/footprints";
+import { addSeasonedSpots } from "./seasoned/map";
 
 // Today first.
 const SEASONED_STEPS = [
@@ -36,6 +40,9 @@ export async function loadSeasonedWalker(): Promise<void> {
   await changeProfile(session, { nickname: "うみかぜ" });
   await finishOnboarding(session);
   await syncEverything(session);
+  await collectSeasonedStamps(session).catch(logFailure);
+  await addSeasonedSpots(session);
+  await recordPastWalks(session);
   const photos = await listUnlockedPhotos(session.db);
   await markCelebrated(
     session.db,

@@ -4,8 +4,10 @@ import { devHttp } from "./network";
 import { memory, phone } from "./phone";
 
 const offsetMs = memory("clockOffsetMs", 0);
+const phoneAheadMs = memory("phoneAheadMs", 0);
 
-const catchUp = () => phone.clock.set(Date.now() + offsetMs.get());
+const catchUp = () => phone.clock.set(Date.now() + offsetMs.get() + phoneAheadMs.get());
+phoneAheadMs.subscribe(catchUp);
 
 // The server refuses steps from its future, so its clock moves too.
 async function moveServerClock(to: number): Promise<void> {
@@ -20,6 +22,9 @@ async function setOffset(to: number): Promise<void> {
 
 export const skipTime = (ms: number) => setOffset(offsetMs.get() + ms);
 export const returnToRealTime = () => setOffset(0);
+
+/** Moves the phone's clock alone, so that a walk can be played fast. */
+export const hurryPhoneClock = (ms: number) => phoneAheadMs.set(phoneAheadMs.get() + ms);
 
 /** Lets the fake phone's clock run, and its position come in once a second. */
 export function startTime(): void {

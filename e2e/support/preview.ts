@@ -9,7 +9,10 @@ type Role = Parameters<Page["getByRole"]>[0];
 /** Saves e2e/output/screenshots/<look>/<name>.png, once the pictures in it have loaded. */
 export async function saveScreenshot(page: Page, name: string, part: Locator | Page = page): Promise<void> {
   await page.waitForTimeout(300);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete || !image.checkVisibility()));
+  await page.waitForFunction(() => {
+    for (const image of document.images) image.loading = "eager";
+    return [...document.images].every((image) => image.complete);
+  });
   const folder = path.join(import.meta.dirname, "../output/screenshots", test.info().project.name);
   await part.screenshot({ path: path.join(folder, `${name}.png`) });
 }

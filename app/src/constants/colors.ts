@@ -30,6 +30,7 @@ export const LIGHT_COLORS = {
   night: "#0B0E14",
   scrim: "rgba(11, 14, 20, 0.6)",
   ...CATEGORY_COLORS,
+  mySpot: "#0B6E75",
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -59,4 +60,5 @@ export const DARK_COLORS: Colors = {
   heritage: "#E2AE8E",
   mileageShop: "#FF9E7D",
   arSpot: "#C7A9F0",
+  mySpot: "#7AD3DA",
 };

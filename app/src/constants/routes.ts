@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { ArAsset, Spot } from "@machiayumi/contract";
+import type { NavigatorScreenParams, RouteProp } from "@react-navigation/native";
 
 export type TabParams = {
   Home: undefined;
@@ -22,7 +23,8 @@ export type StackParams = {
   Routes: undefined;
   RouteDetail: { routeId: string };
   WalkDetail: { walkId: string };
-  ArView: { assetId: string };
+  /** Copies rather than ids, so that a content sync cannot close the camera. */
+  ArView: { spot: Spot; asset: ArAsset; bearingDeg: number };
   QrScan: undefined;
   CampaignDetail: { campaignId: string };
   CampaignEntry: { campaignId: string };
@@ -31,5 +33,5 @@ export type StackParams = {
 };
 
 export interface ScreenProps<Name extends keyof (StackParams & TabParams)> {
-  route: { params: (StackParams & TabParams)[Name] };
+  route: RouteProp<StackParams & TabParams, Name>;
 }

@@ -3,6 +3,8 @@ import { useState } from "react";
 import { OverlayHost } from "@/components/dialog/overlay";
 import { Toast } from "@/components/status/toast";
 import { useColors } from "@/hooks/display/use-colors";
+import { useKeepRecording } from "@/hooks/footprints/use-keep-recording";
+import { useNoticeDelivery } from "@/hooks/notices/use-notice-delivery";
 import { usePrivacyLink } from "@/hooks/phone/use-privacy-link";
 import { useForegroundSync } from "@/hooks/session/use-sync";
 import { ScreenStack } from "./screen-stack";
@@ -10,6 +12,8 @@ import { ScreenStack } from "./screen-stack";
 /** What goes on whichever screen is open. Some of it navigates, so it starts once the screens are ready. */
 function OngoingWork() {
   useForegroundSync();
+  useKeepRecording();
+  useNoticeDelivery();
   usePrivacyLink();
   return null;
 }

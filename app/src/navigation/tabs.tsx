@@ -1,11 +1,16 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/display/icon";
+import { RecordingStrip } from "@/components/footprints/recording-strip";
 import { BrandBar } from "@/components/layout/brand-bar";
 import { TabBar } from "@/components/layout/tab-bar";
 import type { IconName } from "@/constants/icons";
 import type { TabParams } from "@/constants/routes";
+import { ArScreen } from "@/screens/ar-screen";
+import { CampaignsScreen } from "@/screens/campaigns-screen";
+import { FootprintsScreen } from "@/screens/footprints-screen";
 import { HomeScreen } from "@/screens/home-screen";
+import { MapScreen } from "@/screens/map-screen";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -23,7 +28,12 @@ export function Tabs() {
     <>
       <BrandBar />
       <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => (
+          <>
+            {props.state.routeNames[props.state.index] !== "Footprints" && <RecordingStrip />}
+            <TabBar {...props} />
+          </>
+        )}
         screenOptions={({ route: { name } }) => ({
           headerShown: false,
           title: t(`common.tabs.${name}`),
@@ -36,6 +46,10 @@ export function Tabs() {
         })}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Ar" component={ArScreen} />
+        <Tab.Screen name="Campaigns" component={CampaignsScreen} />
+        <Tab.Screen name="Footprints" component={FootprintsScreen} />
       </Tab.Navigator>
     </>
   );

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { FootprintSettings } from "@/components/footprints/footprint-settings";
 import { Panel } from "@/components/layout/panel";
 import { Screen } from "@/components/layout/screen";
+import { NotificationSettings } from "@/components/notices/notification-settings";
 import { LanguageSwitch } from "@/components/profile/language-switch";
 import { ProfileControls } from "@/components/profile/profile-controls";
 import { AboutLinks } from "@/components/settings/about-links";
@@ -15,6 +17,8 @@ export function SettingsScreen() {
         <ProfileControls />
       </Panel>
       <StepSettings />
+      <FootprintSettings />
+      <NotificationSettings />
       <Panel title={t("settings.language")}>
         <LanguageSwitch />
       </Panel>

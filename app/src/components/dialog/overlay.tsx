@@ -1,5 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
-import { useEffect, type ReactNode } from "react";
+import { Activity, useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Modal, Portal } from "react-native-paper";
@@ -28,26 +29,31 @@ interface Props {
 export function Overlay({ onClose, style, children }: Props) {
   const { t } = useTranslation();
   const setOpenCount = useSetAtom(openOverlayCountAtom);
+  // A notification or a link can open another screen. The overlay then waits for its own, and keeps what was typed.
+  const isShown = useIsFocused();
   useEffect(() => {
+    if (!isShown) return;
     setOpenCount((count) => count + 1);
     return () => setOpenCount((count) => count - 1);
-  }, [setOpenCount]);
+  }, [isShown, setOpenCount]);
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t("common.dismiss")}
-        style={styles.edgeToEdge}
-        contentContainerStyle={styles.content}
-      >
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          {/* The content fills the screen, so Paper's own backdrop is out of a finger's reach. */}
-          <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View style={[styles.fill, styles.passThrough, style]}>{children}</View>
-        </KeyboardAvoidingView>
-      </Modal>
+      <Activity mode={isShown ? "visible" : "hidden"}>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t("common.dismiss")}
+          style={styles.edgeToEdge}
+          contentContainerStyle={styles.content}
+        >
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            {/* The content fills the screen, so Paper's own backdrop is out of a finger's reach. */}
+            <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <View style={[styles.fill, styles.passThrough, style]}>{children}</View>
+          </KeyboardAvoidingView>
+        </Modal>
+      </Activity>
     </Portal>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import logo from "@/assets/brand/logo.png";
 import { Text } from "@/components/display/text";
 import { IconButton } from "@/components/form/icon-button";
+import { NoticeBell } from "@/components/notices/notice-bell";
 import { GUTTER } from "@/constants/layout";
 import { Row } from "./row";
 
@@ -20,6 +21,8 @@ export function BrandBar() {
       <Text role="heading" variant="title" allowFontScaling={false} numberOfLines={1} style={styles.name}>
         {t("common.appName")}
       </Text>
+      <IconButton icon="qrcode-scan" label={t("scan.title")} onPress={() => navigation.navigate("QrScan")} />
+      <NoticeBell />
       <IconButton icon="cog-outline" label={t("settings.title")} onPress={() => navigation.navigate("Settings")} />
     </Row>
   );

@@ -1,6 +1,7 @@
 import { CONTENT_KINDS, contentSchemas, type ContentItems, type ContentKind } from "@machiayumi/contract";
 import { getContentChanges } from "@/api/content";
 import { unlockReachedPhotos } from "@/domain/album/unlock";
+import { markArrivedNotices } from "@/domain/notices/arrivals";
 import type { Session } from "@/domain/session/session";
 import { withDeadline } from "@/domain/sync/deadline";
 import { clearContent, contentCursor, removeContent, saveContent } from "@/storage/content";
@@ -10,7 +11,7 @@ function readableItems<Kind extends ContentKind>(kind: Kind, items: unknown[]): 
   return items.map((item) => contentSchemas[kind].safeParse(item).data).filter((item) => item !== undefined);
 }
 
-const applyChanges = oneAtATime(async ({ api, db, clock, system: { appVersion } }: Session) => {
+const applyChanges = oneAtATime(async ({ api, db, clock, foreground, system: { appVersion } }: Session) => {
   const last = await contentCursor.get(db);
   // A new version of the app starts over, because it may read items that the old one had to skip.
   const changes = await getContentChanges(api, last?.appVersion === appVersion ? last.cursor : undefined);
@@ -20,6 +21,7 @@ const applyChanges = oneAtATime(async ({ api, db, clock, system: { appVersion } 
     await removeContent(sql, changes.removed);
     for (const kind of CONTENT_KINDS) await saveContent(sql, kind, readableItems(kind, changes[kind]));
     await unlockReachedPhotos(sql, clock.now());
+    await markArrivedNotices(sql, { isFirst: last === null, isOnScreen: foreground.get(), now: clock.now() });
     await contentCursor.set(sql, { cursor: changes.cursor, appVersion });
   });
 });

@@ -2,6 +2,7 @@ import { getDeviceRecord } from "@/api/device";
 import type { Session } from "@/domain/session/session";
 import { adoptServerCount } from "@/domain/steps/adopt-server-count";
 import { lastFullRead, withDaysLocked } from "@/domain/steps/read-steps";
+import { replaceAllProgress } from "@/storage/campaigns";
 import { confirmDay } from "@/storage/daily-steps";
 import { readWalker, updateWalker } from "@/storage/walker";
 
@@ -16,6 +17,7 @@ export async function restoreWalker(session: Session): Promise<void> {
       if (!record) return;
       const { days, campaigns, serverPushes, ...profile } = record;
       await updateWalker(sql, () => ({ profile, serverPushes }));
+      await replaceAllProgress(sql, campaigns);
       for (const day of days) {
         await adoptServerCount(sql, day, createdAt);
         await confirmDay(sql, day, null);

@@ -1,4 +1,4 @@
-import { keepAlbumPictures } from "@/domain/album/album-pictures";
+import { keepPictures } from "@/domain/content/keep-pictures";
 import { syncContent } from "@/domain/content/sync-content";
 import { sendProfile } from "@/domain/profile/profile";
 import { sendDeletions } from "@/domain/session/delete-walker";
@@ -31,7 +31,7 @@ export async function syncWalker(session: Session): Promise<void> {
 /** Runs every sync, none waiting for another. Resolves to whether all of them got through. */
 export async function syncEverything(session: Session): Promise<boolean> {
   const content = syncContent(session);
-  content.then(() => keepAlbumPictures(session)).catch(logFailure);
+  content.then(() => keepPictures(session)).catch(logFailure);
 
   const outcomes = await Promise.allSettled([syncWalker(session), content, sendDeletions(session)]);
   const failures = outcomes.filter((outcome) => outcome.status === "rejected");

@@ -7,7 +7,9 @@ import { logFailure } from "@/utils/errors";
 import { usePhoneState } from "./use-phone-state";
 
 export function usePermission(name: PermissionName) {
-  const permission = useSession().permissions[name];
+  const { permissions, system } = useSession();
+  const permission = permissions[name];
+  const state = usePhoneState(name, permission.check);
   const queries = useQueryClient();
 
   /** Never rejects: a prompt that cannot be shown counts as a refusal. */
@@ -17,7 +19,13 @@ export function usePermission(name: PermissionName) {
     return answer ?? "denied";
   }
 
-  return { state: usePhoneState(name, permission.check), request };
+  /** Prompts, or opens the phone's settings when the system has stopped asking. */
+  async function requestOrOpenSettings(): Promise<void> {
+    const refusedAgain = (await request()) === "denied" && state === "denied";
+    if (refusedAgain) await system.openSettings();
+  }
+
+  return { state, request, requestOrOpenSettings };
 }
 
 export function useOpenPhoneSettings(): () => void {

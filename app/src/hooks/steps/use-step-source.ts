@@ -42,10 +42,9 @@ export function useOpenHealthSettings() {
 }
 
 export function useAllowMotion() {
-  const { state, request } = usePermission("motion");
+  const { requestOrOpenSettings } = usePermission("motion");
   return useAction(async (session) => {
-    const refusedAgain = (await request()) === "denied" && state === "denied";
-    if (refusedAgain) await session.system.openSettings();
+    await requestOrOpenSettings();
     await readRecentDays(session);
   });
 }

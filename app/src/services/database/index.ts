@@ -19,6 +19,7 @@ export type Table =
   | "rankings"
   | "stored_values"
   | "unlocked_photos"
+  | "walk_filters"
   | "walk_points"
   | "walker"
   | "walks";

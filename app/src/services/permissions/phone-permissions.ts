@@ -1,8 +1,8 @@
 import { Camera } from "expo-camera";
 import * as Location from "expo-location";
-import * as MediaLibrary from "expo-media-library";
-import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { photosPermission } from "../gallery/phone-gallery";
+import { notificationsPermission } from "../push/phone-channel";
 import { healthConnectPermission } from "../steps/health-connect";
 import { healthKitPermission } from "../steps/health-kit";
 import { motionPermission } from "../steps/phone-motion";
@@ -12,15 +12,12 @@ import { expoPermission } from "./expo-permission";
 export const phonePermissions: Permissions = {
   health: Platform.OS === "ios" ? healthKitPermission : healthConnectPermission,
   motion: motionPermission,
-  notifications: expoPermission(Notifications.getPermissionsAsync, Notifications.requestPermissionsAsync),
+  notifications: notificationsPermission,
   location: expoPermission(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
   backgroundLocation: expoPermission(
     Location.getBackgroundPermissionsAsync,
     Location.requestBackgroundPermissionsAsync,
   ),
   camera: expoPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
-  photos: expoPermission(
-    () => MediaLibrary.getPermissionsAsync(true),
-    () => MediaLibrary.requestPermissionsAsync(true),
-  ),
+  photos: photosPermission,
 };

@@ -1,5 +1,6 @@
 import type { Clock } from "@/services/clock";
 import type { Signal } from "@/utils/signal";
+import { createFakeCampaigns } from "./campaigns";
 import { createFakeContent } from "./content";
 import { rankingHandler } from "./ranking";
 import { createTransport } from "./transport";
@@ -9,6 +10,12 @@ import { createFakeWalkers } from "./walkers";
 export function createFakeServer(clock: Clock, online: Signal<boolean>) {
   const walkers = createFakeWalkers();
   const content = createFakeContent();
-  const handlers = { ...walkers.handlers, ...content.handlers, "GET /ranking": rankingHandler(walkers, clock) };
-  return { ...walkers, ...content, ...createTransport(handlers, clock, online) };
+  const campaigns = createFakeCampaigns(walkers, content, clock);
+  const handlers = {
+    ...walkers.handlers,
+    ...content.handlers,
+    ...campaigns.handlers,
+    "GET /ranking": rankingHandler(walkers, clock),
+  };
+  return { ...walkers, ...content, ...campaigns, ...createTransport(handlers, clock, online) };
 }

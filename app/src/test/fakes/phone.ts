@@ -1,12 +1,16 @@
 import { SECOND_MS, type Language } from "@machiayumi/contract";
 import { createSignal } from "@/utils/signal";
+import { createFakeComposer, createFakeGallery, createFakeHeading } from "./ar";
 import { createFakeCamera } from "./camera";
 import { createFakeClock } from "./clock";
 import { createFakeLocation } from "./location";
+import { createFakeMap } from "./map";
 import type { Memory } from "./memory";
 import { createFakePermissions } from "./permissions";
+import { createFakeBackgroundCheck, createFakePush } from "./push";
 import { createFakeHealth, createFakeMotion } from "./steps";
 import { createFakeHaptics, createFakePictures, createFakeSecureStore, createFakeSystem } from "./system";
+import { createFakeTracker } from "./tracker";
 
 export interface FakePhoneOptions {
   os: string;
@@ -26,18 +30,25 @@ export function createFakePhone({ os, now, language, memory }: FakePhoneOptions)
   const motion = createFakeMotion(clock, memory, { needsRecorder: os === "android" });
 
   return {
+    backgroundCheck: createFakeBackgroundCheck(),
     camera: createFakeCamera(),
     clock,
+    composer: createFakeComposer(),
     foreground,
+    gallery: createFakeGallery(),
     haptics: createFakeHaptics(),
+    heading: createFakeHeading(os),
     health,
     location,
+    map: createFakeMap(),
     motion,
     online: memory("online", true),
     permissions,
     pictures: createFakePictures(),
+    push: createFakePush(permissions.notifications, foreground, memory),
     secureStore: createFakeSecureStore(memory),
     system,
+    tracker: createFakeTracker(clock, location, memory),
     /** Both sources see the steps. */
     walk: (steps: number, durationMs = 3 * SECOND_MS) => {
       health.add(steps);

@@ -1,10 +1,10 @@
 import { DAY_MS } from "@machiayumi/contract";
 import * as fc from "fast-check";
+import { keepPictures } from "@/domain/content/keep-pictures";
 import { syncEverything } from "@/domain/sync/sync";
 import { listUnlockedPhotos } from "@/storage/unlocked-photos";
 import { aMilestone } from "@/test/examples";
 import { createTestPhone, onboard } from "@/test/test-phone";
-import { keepAlbumPictures } from "../album-pictures";
 
 async function install() {
   const phone = createTestPhone();
@@ -58,6 +58,6 @@ test("it takes the city's corrected caption", async () => {
 test("its picture is on the phone before it is unlocked", async () => {
   const { phone, session, unlocked } = await install();
   await unlocked();
-  await keepAlbumPictures(session);
+  await keepPictures(session);
   expect([...phone.pictures.kept]).toEqual(["https://city.test/images/lighthouse.webp"]);
 });

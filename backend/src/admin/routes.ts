@@ -21,6 +21,10 @@ const EDITORS_ONLY: Routes[] = [
   publishingRoutes,
   pictureRoutes,
   importRoutes,
+  participationRoutes,
+  drawRoutes,
+  fairPlayRoutes,
+  overviewRoutes,
 ];
 
 export const adminRoutes: Routes = async (server, parts) => {

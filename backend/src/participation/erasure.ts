@@ -1,0 +1,26 @@
+import { cityDateOf } from "@machiayumi/contract";
+import { erasureDate } from "@machiayumi/contract/admin/participation";
+import { selectContent } from "../content/queries.ts";
+import { type Database, inTransaction } from "../database/database.ts";
+import { recurringJob } from "../jobs/job.ts";
+import { auditCampaign } from "./campaigns.ts";
+
+/** Erases what entrants typed, in withdrawn campaigns too. Receipts, counts and the order drawn remain. */
+export async function eraseDueEntries(database: Database, now: number): Promise<void> {
+  const campaigns = (await selectContent(database, "campaigns").execute()).map(({ item }) => item);
+  for (const campaign of campaigns.filter((each) => erasureDate(each) <= cityDateOf(now))) {
+    await inTransaction(database, async (transaction) => {
+      const { numUpdatedRows } = await transaction
+        .updateTable("entries")
+        .set({ fields: null })
+        .where("campaignId", "=", campaign.id)
+        .where("fields", "is not", null)
+        .executeTakeFirstOrThrow();
+      if (numUpdatedRows > 0) await auditCampaign(transaction, { editor: null, now }, "entries_erased", campaign);
+    });
+  }
+}
+
+export const eraseEntryDetails = recurringJob("erase-entry-details", "0 * * * *", ({ database, clock }) =>
+  eraseDueEntries(database, clock.now()),
+);

@@ -1,0 +1,7 @@
+import "../campaigns/tables.ts";
+
+declare module "../database/database.ts" {
+  interface Tables {
+    setAsideEntries: { entryId: string };
+  }
+}

@@ -1,0 +1,46 @@
+import type { ja } from "./ja";
+
+export const en: typeof ja = {
+  title: "Overview",
+  description: "How the city is walking, in totals only.",
+  today: "The city today",
+  soFar: "{{date}}, from the steps received so far",
+  walkers: "Active walkers",
+  meanSteps: "Mean steps",
+  totalSteps: "Total steps",
+  registered: "Registered walkers",
+  walkersUnit: "",
+  stepsUnit: "",
+  waiting: {
+    title: "Waiting for you",
+    draw: "Hold the draw: {{title}}",
+    flagged: "Review flagged walkers: {{walkers}}",
+    nothing: "There is no draw to hold and no walker to review.",
+  },
+  range: {
+    label: "Period",
+    spans: { "7": "7 days", "30": "30 days", "90": "90 days", "365": "1 year", custom: "Other" },
+    from: "First day",
+    to: "Last day",
+    show: "Show",
+  },
+  days: {
+    title: "Day by day",
+    export: "Export CSV",
+    chart: "Chart: {{name}} by day. The left and right arrow keys choose a day.",
+    walkersADay: "a day",
+    stepsADay: "per walker a day",
+    weekdays: "Monday to Friday",
+    weekends: "Saturday and Sunday",
+    table: "Show the figures as a table",
+    date: "Date",
+    note: "A walker is active on a day with at least one step. Excluded walkers are not counted. Steps arrive when the app is opened, so recent figures may still rise.",
+    empty: "No steps in this period",
+    emptyHint: "Try another period. Today's steps join the chart tomorrow.",
+  },
+  validation: {
+    too_early: "Choose a date in 2000 or later",
+    too_many_days: "Choose a period of two years or less",
+    day_not_over: "Choose yesterday or an earlier day",
+  },
+};

@@ -31,6 +31,12 @@ const walkerApi: Routes = async (server, parts) => {
   await server.register(campaignRoutes, parts);
 };
 
+// Only browsers need Helmet's headers. On the walkers' busy calls, its hooks would cost a lot of memory.
+const backOffice: Routes = async (server, parts) => {
+  await server.register(helmet);
+  await server.register(adminRoutes, parts);
+};
+
 /** The server without its routes: parsing, limits, headers, errors and logs. */
 export async function buildHttpStack({ settings, log }: ServerParts): Promise<FastifyInstance> {
   const server = Fastify({
@@ -52,7 +58,9 @@ export async function buildHttpStack({ settings, log }: ServerParts): Promise<Fa
     throw problem("not_found", "There is no such call.");
   });
 
-  await server.register(helmet);
+  server.addHook("onRequest", async (_request, reply) => {
+    void reply.header("x-content-type-options", "nosniff");
+  });
   await server.register(compress, { encodings: ["gzip"], threshold: COMPRESS_ABOVE_BYTES, globalDecompression: false });
   await limitEachAddress(server, settings);
   return server;
@@ -63,7 +71,7 @@ export async function addRoutes(server: FastifyInstance, parts: ServerParts): Pr
   await server.register(healthRoutes, parts);
   await server.register(imageRoutes, parts);
   await server.register(walkerApi, parts);
-  await server.register(adminRoutes, parts);
+  await server.register(backOffice, parts);
 }
 
 /** The whole server, not yet listening. Closing it leaves the database open for whoever handed it in. */

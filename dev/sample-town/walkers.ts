@@ -25,7 +25,7 @@ const THINGS = words(
 const ROMAN_NAMES = words("Ken Yumi Taka Mari Hiro Aya Sho Nao Emma Luis Minh Anna");
 
 /** From 0 up to 1, and always the same for the same label, so that seeding again changes nobody. */
-function chance(...label: string[]): number {
+export function chance(...label: string[]): number {
   return hash("sha256", label.join(), "buffer").readUInt32BE() / 2 ** 32;
 }
 

@@ -13,6 +13,10 @@ it("keeps a walker's replies out of every HTTP cache", async () => {
   expect((await newPhone(backend).get("/ranking?period=day")).headers["cache-control"]).toBe("no-store");
 });
 
+it("tells a browser never to guess a reply's type", async () => {
+  expect((await backend.server.inject("/nowhere")).headers["x-content-type-options"]).toBe("nosniff");
+});
+
 describe("/openapi.json", () => {
   it.each([
     ["get", "/content"],

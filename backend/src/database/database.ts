@@ -11,6 +11,7 @@ export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5000;
+const PROBE_SILENCE_AFTER_MS = 10_000;
 
 const types = new pg.TypeOverrides();
 // As a Date, a city date would shift with the server's time zone.
@@ -24,6 +25,7 @@ export function connectDatabase(url: string): Database {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_SILENCE_AFTER_MS,
     types,
   });
   // A lost connection fails its query, and the pool replaces it. Unheard, these events would also end the process.

@@ -9,7 +9,6 @@ export const imageRoutes: Routes = async (server, { database }) => {
   server.get(
     "/images/:name",
     {
-      helmet: { crossOriginResourcePolicy: { policy: "cross-origin" } },
       schema: {
         summary: "Get a picture",
         security: [],
@@ -26,6 +25,7 @@ export const imageRoutes: Routes = async (server, { database }) => {
       return reply
         .type(image.contentType)
         .header("cache-control", "public, max-age=31536000, immutable")
+        .header("cross-origin-resource-policy", "cross-origin")
         .send(image.bytes);
     },
   );

@@ -1,6 +1,8 @@
 import type { FastifyBaseLogger } from "fastify";
 import { PgBoss } from "pg-boss";
 import { sweepSignIns } from "../editors/jobs.ts";
+import { recountOpenDays, recountRecentDays } from "../overview/jobs.ts";
+import { eraseEntryDetails } from "../participation/erasure.ts";
 import type { ServerParts } from "../parts.ts";
 import { pushNotices } from "../push/job.ts";
 import { forgetDeletedWalkers } from "../walkers/enrolment.ts";
@@ -14,6 +16,9 @@ const JOBS: Job[] = [
   recurringJob("forget-deleted-walkers", HOURLY, ({ database, clock }) => forgetDeletedWalkers(database, clock.now())),
   sweepSignIns,
   pushNotices,
+  eraseEntryDetails,
+  recountRecentDays,
+  recountOpenDays,
 ];
 
 /** Starts the background work, and returns the function that stops it. */

@@ -20,13 +20,14 @@ export const rankingRoutes: Routes = async (server, { database, clock }) => {
       // The types guarantee the reply's shape, and checking a hundred entries again would cost a tenth of the call.
       serializerCompiler: () => JSON.stringify,
     },
-    async ({ walkerId, query: { period } }) => {
+    async ({ walkerId, query: { period } }, reply) => {
       const now = clock.now();
       const { from, to } = periodRange(period, cityDateOf(now));
       // In this order, so that the caller's total is never older than the board.
       const board = await boards[period](from, now);
       const caller = await findContender(database, walkerId, period, from);
-      return { period, from, to, ...standingsFor(board, walkerId, caller) };
+      // Sent and not returned: a returned list stays on the heap with its promise until a full collection.
+      return reply.send({ period, from, to, ...standingsFor(board, walkerId, caller) });
     },
   );
 };

@@ -2,6 +2,7 @@ import { type DateRange, tidyLine } from "@machiayumi/contract";
 import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Database } from "../database/database.ts";
+import { EXCLUDED_WALKER_IDS } from "./excluded.ts";
 import "./tables.ts";
 
 export type ReviewFilter = { show: "flagged" } | { show: "excluded" } | { show: "named"; nickname: string };
@@ -21,8 +22,7 @@ function selectWalkers(database: Database, filter: ReviewFilter) {
         .where("excludedAt", "is", null)
         .where("id", "in", database.selectFrom("reviewFlags").select("walkerId").where("dismissedAt", "is", null));
     case "excluded":
-      // The first condition only lets PostgreSQL use the index of unranked walkers.
-      return walkers.where("isRanked", "=", false).where("excludedAt", "is not", null);
+      return walkers.where("id", "in", EXCLUDED_WALKER_IDS);
     case "named":
       return walkers.where(sql<boolean>`strpos(lower(nickname), lower(${tidyLine(filter.nickname)})) > 0`);
   }

@@ -4,6 +4,7 @@ import { SetupError } from "@machiayumi/backend/run-program";
 import { sql } from "kysely";
 import { TEST_EDITOR } from "../../sample-town/editors.ts";
 import { seedContent } from "./content.ts";
+import { seedParticipation } from "./participation.ts";
 import { addSampleWalkers, hasSampleWalkers, topUpSteps } from "./walkers.ts";
 
 async function assertEmpty(database: Database): Promise<void> {
@@ -23,6 +24,7 @@ export function seedSampleTown(database: Database, now: number): Promise<void> {
       await addSampleWalkers(transaction, now);
     }
     await seedContent(transaction, now);
+    await seedParticipation(transaction, now);
     if (!(await findAccount(transaction, TEST_EDITOR.email))) {
       await addEditor(transaction, { editor: null, now }, TEST_EDITOR);
     }

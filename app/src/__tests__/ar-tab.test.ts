@@ -34,7 +34,7 @@ test("the gate closes when fixes stop coming", async () => {
   const phone = phoneAtArSpot();
   await openArTab(phone);
   expect(startButton()).toBeEnabled();
-  await happen(() => phone.clock.advance(15_000));
+  await happen(() => phone.clock.advance(16_000));
   expect(startButton()).toBeDisabled();
 });
 
@@ -92,12 +92,19 @@ test("a second artwork within reach can be started from its sheet", async () => 
   expect(await screen.findByText("Stop walking and check your surroundings")).toBeOnTheScreen();
 });
 
+test("the tab leads to QR Scan", async () => {
+  const phone = phoneAtArSpot();
+  await openArTab(phone);
+  await press(/^Scan a QR code, /);
+  await waitFor(() => expect(phone.camera.running.get()?.onCode).toBeDefined());
+});
+
 test("a city with no AR spots says so", async () => {
   await openArTab(createTestPhone());
   expect(await screen.findByText("No AR spots yet")).toBeOnTheScreen();
 });
 
-test("spots that have never arrived can be fetched from the tab", async () => {
+test("spots that have never been fetched are not taken for none", async () => {
   const phone = phoneAtArSpot();
   phone.online.set(false);
   await openArTab(phone);

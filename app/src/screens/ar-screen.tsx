@@ -12,8 +12,8 @@ import { useRefresh } from "@/hooks/session/use-sync";
 export function ArScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const places = useArPlaces();
   const access = useArAccess();
+  const places = useArPlaces(access);
   const refresh = useRefresh();
   if (!places || !access.isChecked) return <Screen />;
 

@@ -21,7 +21,7 @@ export function PhotoPreview({ shot, asset, onClose }: { shot: Shot; asset: ArAs
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const layers = useRef<ViewInstance>(null);
-  const { status, photo, drawing, save, fail, retry } = usePhotoSaving(layers);
+  const { status, photo, drawing, save, fail, retry } = usePhotoSaving(layers, shot.rollDeg);
   const [wantsToClose, setWantsToClose] = useState(false);
   usePreventRemove(true, () => (status === "saved" ? onClose() : setWantsToClose(true)));
 

@@ -1,7 +1,6 @@
-import { bearingDeg, haversineM, SECOND_MS, type ArAsset, type Spot } from "@machiayumi/contract";
+import { bearingDeg, haversineM, type ArAsset, type Spot } from "@machiayumi/contract";
 import type { Fix } from "@/services/location";
 
-export const FIX_LIFETIME_MS = 15 * SECOND_MS;
 const WORST_ACCURACY_M = 30;
 
 export type Gate = "open" | "tooFar" | "locating";
@@ -15,10 +14,6 @@ export interface ArPlace {
   gate: Gate;
   /** From the walker to the spot. Null until there is a fix. */
   way: { distanceM: number; bearingDeg: number } | null;
-}
-
-export function isFresh(fix: Fix, now: number): boolean {
-  return now - fix.t < FIX_LIFETIME_MS;
 }
 
 function gateAt(distanceM: number, radiusM: number, me: Whereabouts): Gate {

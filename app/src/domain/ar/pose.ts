@@ -1,5 +1,5 @@
 import type { Attitude } from "@/services/heading";
-import { blend, cross, DEGREE, type Vector } from "./vector";
+import { blend, cross, DEGREE, dot, type Vector } from "./vector";
 
 /** Where the back camera faces and where the phone's top edge points, as unit vectors by true north. */
 export interface Pose {
@@ -72,6 +72,8 @@ export function blendPoses(from: Pose, to: Pose, share: number): Pose {
 /** One frame's step from the pose that is shown to the one that was sensed, at the same pace for any frame rate. */
 export function easeTowards(shown: Pose, sensed: Pose, elapsedMs: number): Pose {
   "worklet";
+  // Blending makes no headway towards the opposite direction, so a leap of over a quarter turn is taken at once.
+  if (dot(shown.facing, sensed.facing) < 0 || dot(shown.top, sensed.top) < 0) return sensed;
   return blendPoses(shown, sensed, 1 - Math.exp(-elapsedMs / SMOOTHING_MS));
 }
 

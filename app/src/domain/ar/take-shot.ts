@@ -8,6 +8,7 @@ import { rollOf, type Pose } from "./pose";
 export interface Shot extends TemporaryFile {
   frame: Frame;
   placement: Placement;
+  rollDeg: number;
 }
 
 export async function takeShot(
@@ -16,6 +17,7 @@ export async function takeShot(
   { pose, anchor, frame }: { pose: Pose; anchor: Pose; frame: Frame },
 ): Promise<Shot> {
   haptics.knock();
-  const still = await composer.alignWithScreen(await camera.takeStill(), rollOf(pose));
-  return { ...still, frame, placement: placeArtwork(pose, anchor, frame) };
+  const rollDeg = rollOf(pose);
+  const still = await composer.alignWithScreen(await camera.takeStill(), rollDeg);
+  return { ...still, frame, rollDeg, placement: placeArtwork(pose, anchor, frame) };
 }

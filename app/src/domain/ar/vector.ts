@@ -22,13 +22,12 @@ export function cross(a: Vector, b: Vector): Vector {
   };
 }
 
-/** The unit vector `share` of the way from one unit vector to another. */
+/** The unit vector `share` of the way from one unit vector to another that is not its opposite. */
 export function blend(from: Vector, to: Vector, share: number): Vector {
   "worklet";
   const east = from.east + (to.east - from.east) * share;
   const north = from.north + (to.north - from.north) * share;
   const up = from.up + (to.up - from.up) * share;
   const length = Math.hypot(east, north, up);
-  // Halfway between opposites there is no direction.
-  return length === 0 ? to : { east: east / length, north: north / length, up: up / length };
+  return { east: east / length, north: north / length, up: up / length };
 }

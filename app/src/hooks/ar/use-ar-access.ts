@@ -29,6 +29,7 @@ export function useArAccess() {
   return {
     isChecked: inState(undefined).length === 0,
     isComplete: inState("granted").length === NEEDED.length && obstacles.length === 0,
+    canLocate: locationAllowed && precision !== "off",
     obstacles,
     unasked,
     ask: () => asking.mutate(),

@@ -1,7 +1,9 @@
-import { useState, useSyncExternalStore } from "react";
-import { arPlaces, FIX_LIFETIME_MS, isFresh, type ArPlace, type Whereabouts } from "@/domain/ar/gate";
+import { useState } from "react";
+import { arPlaces, type ArPlace, type Whereabouts } from "@/domain/ar/gate";
+import { freshnessOf } from "@/domain/position/freshness";
 import { useContent } from "@/hooks/content/use-content";
 import { usePosition } from "@/hooks/phone/use-position";
+import { useSignal } from "@/hooks/phone/use-signal";
 import { useSession } from "@/hooks/session/use-session";
 import { useStored } from "@/hooks/session/use-stored";
 import { listSpotsWithArtwork } from "@/storage/ar";
@@ -13,16 +15,13 @@ function useWhereabouts(): Whereabouts | null {
   const [lastFix, setLastFix] = useState(liveFix);
   if (liveFix && liveFix !== lastFix) setLastFix(liveFix);
 
-  const fresh = useSyncExternalStore(
-    (onExpiry) => clock.after(liveFix ? liveFix.t + FIX_LIFETIME_MS - clock.now() : 0, onExpiry),
-    () => liveFix !== null && isFresh(liveFix, clock.now()),
-  );
-  return lastFix && { ...lastFix, isFresh: fresh };
+  const isFresh = useSignal(freshnessOf(liveFix, clock));
+  return lastFix && { ...lastFix, isFresh };
 }
 
-export function useArPlaces(): ArPlace[] | undefined {
+export function useArPlaces({ canLocate }: { canLocate: boolean }): ArPlace[] | undefined {
   const spots = useStored("content", ["spotsWithArtwork"], listSpotsWithArtwork);
   const assets = useContent("arAssets");
   const me = useWhereabouts();
-  return spots && assets && arPlaces(spots, assets, me);
+  return spots && assets && arPlaces(spots, assets, canLocate ? me : null);
 }

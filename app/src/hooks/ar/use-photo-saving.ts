@@ -7,7 +7,7 @@ import { useTemporaryFile } from "./use-temporary-file";
 export type SavingStatus = "saving" | "saved" | "failed";
 
 /** Makes one photo of the drawn `layers` and adds it to the gallery. A retry starts from the step that failed. */
-export function usePhotoSaving(layers: RefObject<ViewInstance | null>) {
+export function usePhotoSaving(layers: RefObject<ViewInstance | null>, rollDeg: number) {
   const { composer, gallery, haptics } = useSession();
   const [photo, holdPhoto] = useTemporaryFile();
   const [status, setStatus] = useState<SavingStatus>("saving");
@@ -25,7 +25,7 @@ export function usePhotoSaving(layers: RefObject<ViewInstance | null>) {
   }
 
   async function composeAndAdd() {
-    const composite = await composer.capture(layers);
+    const composite = await composer.capture(layers, rollDeg);
     holdPhoto(composite);
     await addToGallery(composite.uri);
   }

@@ -4,7 +4,7 @@ export const ar = defineTexts({
   ja: {
     intro: {
       title: "ARで、まちの物語に出会う",
-      message: "ARスポットでカメラをかざすと、その場所にちなんだ絵が現れます。いっしょに記念写真も撮れます。",
+      message: "ARスポットでカメラをかざすと、その場所にちなんだ絵が現れ、記念写真を撮れます。",
     },
     nearest: "いちばん近いARスポット",
     others: "ほかのARスポット",
@@ -18,7 +18,7 @@ export const ar = defineTexts({
     },
     northMark: "北",
     points: { n: "北", ne: "北東", e: "東", se: "南東", s: "南", sw: "南西", w: "西", nw: "北西" },
-    scan: { label: "QRコードを読み取る", hint: "案内板やポスターのコードに" },
+    scan: { label: "QRコードを読み取る", hint: "案内板やポスターにあるコードです" },
     none: { title: "ARスポットは準備中です", message: "公開されると、ここに表示されます。" },
     notFetched: {
       title: "ARスポットをまだ取得できていません",
@@ -30,7 +30,7 @@ export const ar = defineTexts({
         missing: "位置情報が許可されていません",
         reason: "近くのARスポットを探すために、位置情報を使います。",
       },
-      camera: { missing: "カメラが許可されていません", reason: "風景に絵を重ねるために、カメラを使います。" },
+      camera: { missing: "カメラが許可されていません", reason: "カメラで写した風景に、絵を重ねます。" },
       photos: {
         missing: "写真の追加が許可されていません",
         reason: "撮った写真を端末に保存します。ほかの写真は読み取りません。",
@@ -42,9 +42,9 @@ export const ar = defineTexts({
       },
     },
     safety: {
-      title: "立ち止まって、まわりを確かめてください",
+      title: "立ち止まって、\nまわりを確かめてください",
       place: "車や自転車の通る場所、階段、水辺からは離れましょう。",
-      people: "ほかの人の通行や、写り込みにご配慮ください。",
+      people: "通行のさまたげや、ほかの人の写り込みにご注意ください。",
       accept: "確認しました",
     },
     view: {

@@ -7,13 +7,10 @@ export interface TemporaryFile {
   remove: () => void;
 }
 
-/** Makes the files of an AR photo. */
+/** Makes the files of an AR photo. `rollDeg` is how far clockwise from upright the phone was held at the shutter. */
 export interface Composer {
-  /**
-   * Takes over the still's file, and gives the picture the way up that the screen showed it. `rollDeg` is how far
-   * clockwise the phone was turned from upright.
-   */
+  /** Takes over the still's file, and gives the picture the way up that the screen showed it. */
   alignWithScreen: (still: Still, rollDeg: number) => Promise<TemporaryFile>;
-  /** Draws a view that is on screen into a JPEG. */
-  capture: (view: RefObject<ViewInstance | null>) => Promise<TemporaryFile>;
+  /** Draws a view that is on screen into a JPEG, with the sky at the top. */
+  capture: (view: RefObject<ViewInstance | null>, rollDeg: number) => Promise<TemporaryFile>;
 }

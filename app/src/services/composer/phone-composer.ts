@@ -33,16 +33,17 @@ async function turnedCopy(uri: string, degrees: number): Promise<TemporaryFile> 
   return cacheFile(copy.uri);
 }
 
+/** Gives the picture turned clockwise, in place of `file`. */
+async function turned(file: TemporaryFile, degrees: number): Promise<TemporaryFile> {
+  return degrees === 0 ? file : turnedCopy(file.uri, degrees).finally(file.remove);
+}
+
 export const phoneComposer: Composer = {
-  async alignWithScreen(still, rollDeg) {
-    const original = cacheFile(still.uri);
-    const degrees = turnBackDeg(still, rollDeg);
-    return degrees === 0 ? original : turnedCopy(still.uri, degrees).finally(original.remove);
-  },
-  async capture(view) {
+  alignWithScreen: (still, rollDeg) => turned(cacheFile(still.uri), turnBackDeg(still, rollDeg)),
+  async capture(view, rollDeg) {
     const captured = await captureRef(view, { format: "jpg", quality: JPEG_QUALITY });
     // iOS gives a bare path, and wants the same back to release it.
     const uri = captured.startsWith("file://") ? captured : `file://${captured}`;
-    return { uri, remove: () => releaseCapture(captured) };
+    return turned({ uri, remove: () => releaseCapture(captured) }, 90 * Math.round(rollDeg / 90));
   },
 };

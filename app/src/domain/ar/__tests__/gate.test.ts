@@ -1,5 +1,5 @@
 import { city, offsetPosition } from "@machiayumi/contract";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { anArAsset, aSpot } from "@/test/examples";
 import { arPlaces, compassPoint } from "../gate";
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { anchorAt, focalLength, placeArtwork, pointTo } from "../placement";
 import { pitchOf, poseFacing, rolled } from "../pose";
 import { DEGREE } from "../vector";

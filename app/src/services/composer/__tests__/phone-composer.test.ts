@@ -71,15 +71,22 @@ test("removing a still twice does no harm", async () => {
   expect(exists(file)).toBe(false);
 });
 
+test("a photo taken with the phone on its side is turned so that the sky is at the top", async () => {
+  const { context } = mockManipulator();
+  captureRef.mockResolvedValue("/tmp/photo.jpg");
+  await phoneComposer.capture({ current: {} }, 80);
+  expect(context.rotate).toHaveBeenCalledWith(90);
+});
+
 describe.each(["/tmp/photo.jpg", "file:///tmp/photo.jpg"])("a view captured to %s", (captured) => {
   beforeEach(() => captureRef.mockResolvedValue(captured));
 
   test("has a file address", async () => {
-    expect((await phoneComposer.capture({ current: {} })).uri).toBe("file:///tmp/photo.jpg");
+    expect((await phoneComposer.capture({ current: {} }, -20)).uri).toBe("file:///tmp/photo.jpg");
   });
 
   test("is released by the name that it was given", async () => {
-    (await phoneComposer.capture({ current: {} })).remove();
+    (await phoneComposer.capture({ current: {} }, -20)).remove();
     expect(releaseCapture).toHaveBeenCalledWith(captured);
   });
 });

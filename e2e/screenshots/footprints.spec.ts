@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures.ts";
+import { mapOf } from "../support/map.ts";
 
 test("a first walk, held back by the phone's settings", async ({ app }) => {
   const { t, press, shoot } = app;
@@ -30,8 +31,7 @@ test("a seasoned walker's walks, and one under way", async ({ app, page }) => {
   await expect(app.text(t("footprints.totals.title"))).toBeVisible();
   await shoot("footprints-list");
   await press(/07:10/);
-  await page.waitForTimeout(3000);
-  await shoot("footprints-detail");
+  await mapOf(page, app).shoot("footprints-detail");
   await press(t("footprints.deletion.action"));
   await shoot("footprints-delete");
   await press(t("common.cancel"));
@@ -48,4 +48,15 @@ test("a seasoned walker's walks, and one under way", async ({ app, page }) => {
   await press(t("settings.title"));
   await app.phone.getByRole("switch", { name: t("footprints.toggle") }).scrollIntoViewIfNeeded();
   await shoot("footprints-settings");
+  await press(t("common.back"));
+
+  await app.control("Castle Park and Riverside Walk");
+  await press(/, 1\.[6-9]\d km$/);
+  await app.control("Castle Park and Riverside Walk");
+  await press(t("footprints.toggle"), "switch");
+  await expect(app.text(t("footprints.totals.walks", { count: 5 }))).toBeVisible();
+  await shoot("footprints-saved");
+  await press(t("common.close"));
+  await press(/ km, /);
+  await mapOf(page, app).shoot("footprints-detail-with-gap");
 });

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures.ts";
+import { mapOf } from "../support/map.ts";
 
 test("a walk recorded in the background survives a reload and is saved with its length", async ({ app, page }) => {
   await app.onboard();
@@ -20,5 +21,6 @@ test("a walk recorded in the background survives a reload and is saved with its 
   await app.press("Record footprints", "switch");
 
   await app.press(/1\.[78]\d km/);
+  await mapOf(page, app).settle();
   await expect(app.phone.getByLabel("Map of your walk").first()).toBeVisible();
 });

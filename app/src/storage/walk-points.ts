@@ -23,11 +23,14 @@ export interface FilterState {
   stray: Fix | null;
 }
 
-export async function addWalkPoint(sql: Sql, walkId: string, point: WalkPoint): Promise<void> {
+export async function addWalkPoints(sql: Sql, walkId: string, points: WalkPoint[]): Promise<void> {
   await sql.write(
     "walk_points",
-    "INSERT INTO walk_points (walk_id, t, lat, lng, accuracy_m, stretch, distance_m) VALUES (?, ?, ?, ?, ?, ?, ?)",
-    [walkId, point.t, point.lat, point.lng, point.accuracyM, point.stretch, point.distanceM],
+    `INSERT INTO walk_points (walk_id, t, lat, lng, accuracy_m, stretch, distance_m)
+     SELECT ?, value ->> 't', value ->> 'lat', value ->> 'lng', value ->> 'accuracyM', value ->> 'stretch',
+       value ->> 'distanceM'
+     FROM json_each(?)`,
+    [walkId, JSON.stringify(points)],
   );
 }
 

@@ -3,12 +3,27 @@ import { useEffect, useState } from "react";
 import { pathOf } from "@/domain/map/places";
 import { fixesAlong } from "@/test/walks";
 import { phone } from "../../stand-ins/phone";
+import { services } from "../../stand-ins/services";
 import { hurryPhoneClock } from "../../stand-ins/time";
 import { Action, Note, Section } from "../kit";
 import { useCityContent } from "../use-city-content";
 
 const TICK_MS = 200;
-const SECONDS_PER_TICK = 10;
+const SECONDS_PER_TICK = 15;
+
+async function walkAlong(route: Route, stopped: AbortSignal): Promise<void> {
+  const places = fixesAlong(pathOf(route)).filter(
+    (_, second, all) => second % SECONDS_PER_TICK === 0 || second === all.length - 1,
+  );
+  for (const place of places) {
+    if (stopped.aborted) return;
+    hurryPhoneClock(SECONDS_PER_TICK * SECOND_MS);
+    phone.location.moveTo(place);
+    // Waits for the fix to be stored, so that the screen keeps up on a slow computer.
+    await services.db.read("SELECT 1");
+    await new Promise((resolve) => setTimeout(resolve, TICK_MS));
+  }
+}
 
 export function FootprintsControls() {
   const shortestFirst = [...useCityContent("routes")].sort((a, b) => a.lengthM - b.lengthM);
@@ -16,17 +31,11 @@ export function FootprintsControls() {
 
   useEffect(() => {
     if (!walking) return;
-    const ahead = fixesAlong(pathOf(walking)).filter((_, second) => second % SECONDS_PER_TICK === 0);
-    const timer = setInterval(() => {
-      const next = ahead.shift();
-      if (!next) {
-        setWalking(null);
-        return;
-      }
-      hurryPhoneClock(SECONDS_PER_TICK * SECOND_MS);
-      phone.location.moveTo(next);
-    }, TICK_MS);
-    return () => clearInterval(timer);
+    const walk = new AbortController();
+    void walkAlong(walking, walk.signal).then(() => {
+      if (!walk.signal.aborted) setWalking(null);
+    });
+    return () => walk.abort();
   }, [walking]);
 
   return (

@@ -26,7 +26,7 @@ export function WalkSummary({ walk }: { walk: Walk }) {
   return (
     <>
       <Panel cover={map} title={day} aside={<Text color="quiet">{span}</Text>}>
-        <Row spread gap={16}>
+        <Row spread gap={16} style={styles.figures}>
           <LabelledFigure label={t("footprints.distance")}>
             <Figure {...distanceParts(walk.distanceM)} variant="figureLarge" color="primary" />
           </LabelledFigure>
@@ -44,4 +44,4 @@ export function WalkSummary({ walk }: { walk: Walk }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { aspectRatio: 1 } });
+const styles = StyleSheet.create({ map: { aspectRatio: 1 }, figures: { rowGap: 8 } });

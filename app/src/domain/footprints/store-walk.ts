@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, type LatLng } from "@machiayumi/contract";
 import type { Services } from "@/services";
 import type { Sql } from "@/services/database";
 import type { Fix } from "@/services/location";
-import { addWalkPoint, findFilterState, readStretches, saveFilterState } from "@/storage/walk-points";
+import { addWalkPoints, findFilterState, readStretches, saveFilterState } from "@/storage/walk-points";
 import { deleteWalk, findRecording, saveFinishedWalk, type Recording, type Walk } from "@/storage/walks";
 import { endPoint, filterFixes } from "./walk-filter";
 
@@ -27,7 +27,7 @@ async function finish(sql: Sql, recording: Recording, now: number): Promise<Walk
     return null;
   }
   const last = endPoint(state);
-  if (last !== state.point) await addWalkPoint(sql, recording.id, last);
+  if (last !== state.point) await addWalkPoints(sql, recording.id, [last]);
 
   const reachedLimit = now >= deadlineOf(recording);
   const endedAt = reachedLimit ? last.t : Math.max(now, last.t);
@@ -56,7 +56,7 @@ export function storeFixes({ db, clock }: Store, fixes: readonly Fix[]): Promise
     const timely = fixes.filter(({ t }) => t >= recording.startedAt && t <= latest);
     const before = await findFilterState(sql, recording.id);
     const { state, points } = filterFixes(before, timely);
-    for (const point of points) await addWalkPoint(sql, recording.id, point);
+    if (points.length > 0) await addWalkPoints(sql, recording.id, points);
     if (state && state !== before) await saveFilterState(sql, recording.id, state);
 
     if (now < deadlineOf(recording)) return true;

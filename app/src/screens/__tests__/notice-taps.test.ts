@@ -72,11 +72,13 @@ test("a tap during onboarding opens the notice once onboarding is done", async (
   expect(await findHeading("Walking day")).toBeOnTheScreen();
 });
 
-test("an open dialog makes way for a tapped notice, and comes back with what was typed", async () => {
+test.each([
+  ["a dialog", ["Settings", /^Nickname/]],
+  ["a dialog over a sheet", [/^Ranking/, "Taking part", /^Nickname/]],
+])("%s makes way for a tapped notice, and comes back with what was typed", async (_what, buttons) => {
   const phone = phoneWithNotice();
   await openApp(phone);
-  await press("Settings");
-  await press(/^Nickname/);
+  for (const button of buttons) await press(button);
   await userEvent.paste(await screen.findByLabelText("Nickname"), "Umi");
 
   await happen(() => phone.push.tap("n7"));

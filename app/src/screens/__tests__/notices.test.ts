@@ -14,7 +14,6 @@ async function openWith(...notices) {
   return phone;
 }
 
-const findButton = (name) => screen.findByRole("button", { name });
 async function listedRows() {
   const rows = await screen.findAllByRole("button", { name: /2027$/ });
   return rows.map(({ props }) => props.accessibilityLabel);
@@ -133,7 +132,7 @@ describe("Settings", () => {
     expect(phone.backgroundCheck.isStarted.get()).toBe(true);
 
     for (const button of ["Settings", "Delete my data", "Delete everything"]) await press(button);
-    await findButton("I understand");
+    await screen.findByRole("button", { name: "I understand" });
     await happen();
 
     expect(phone.backgroundCheck.isStarted.get()).toBe(false);

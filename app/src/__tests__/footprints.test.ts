@@ -74,7 +74,7 @@ describe("the switch", () => {
     await press("Settings");
     await toggle();
 
-    expect(await screen.findByText("Your walk of 100 m is saved.")).toBeOnTheScreen();
+    expect(await screen.findByText("Recording is off. Your walk of 100 m is saved.")).toBeOnTheScreen();
   });
 });
 
@@ -125,6 +125,16 @@ describe("while recording", () => {
     expect(await screen.findByText(/^Footprints are not being recorded/)).toBeOnTheScreen();
   });
 
+  test("fixes that cannot be stored are reported", async () => {
+    jest.spyOn(console, "warn").mockImplementation();
+    const phone = await openFootprints(await recordingPhone());
+    await phone.db.read("CREATE TRIGGER full BEFORE INSERT ON walk_points BEGIN SELECT RAISE(FAIL, 'full'); END");
+
+    await happen(() => phone.stroll(0, 5));
+
+    expect(await screen.findByText(/^Footprints are not being recorded/)).toBeOnTheScreen();
+  });
+
   test("six hours turn the switch off even when no fix comes", async () => {
     const phone = await openFootprints(await recordingPhone());
 
@@ -144,7 +154,7 @@ describe("without background location", () => {
     await happen(() => phone.stroll(900, 1000));
     await toggle();
 
-    expect(await screen.findByText("Your walk of 200 m is saved.")).toBeOnTheScreen();
+    expect(await screen.findByText("Recording is off. Your walk of 200 m is saved.")).toBeOnTheScreen();
   });
 
   test("allowing it meanwhile starts the tracker and removes the banner", async () => {

@@ -3,6 +3,9 @@ import { TRANSLATORS } from "@/i18n";
 import type { Services } from "@/services";
 import type { Fix } from "@/services/location";
 import { addRecording, type Walk } from "@/storage/walks";
+import { logFailure } from "@/utils/errors";
+import { perOwner } from "@/utils/one-at-a-time";
+import { createEmitter } from "@/utils/signal";
 import { isObstacle, readAccess, requestAccess, type Obstacle } from "./access";
 import { finishWalk, storeFixes } from "./store-walk";
 
@@ -15,9 +18,17 @@ export async function recordFixes(services: Services, fixes: readonly Fix[]): Pr
 
 export const checkTimeLimit = (services: Services) => recordFixes(services, []);
 
+/** Announces each batch from a tracker that could not be stored, so that an open app can tell the walker. */
+export const lostBatchesOf = perOwner(() => createEmitter());
+
 /** An entry point calls this as it loads, because the phone may start the app for a fix alone, with no screen. */
 export function recordInBackground(services: Services): void {
-  services.tracker.deliverTo((fixes) => recordFixes(services, fixes));
+  services.tracker.deliverTo((fixes) =>
+    recordFixes(services, fixes).catch((error: unknown) => {
+      logFailure(error);
+      lostBatchesOf(services.tracker).emit();
+    }),
+  );
 }
 
 /** Starts or stops the tracker to match the stored walk, the time and the phone's settings. */

@@ -2,7 +2,7 @@ import { useSetAtom } from "jotai";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { toastAtom } from "@/atoms/toast";
-import { alignTracker, checkTimeLimit, recordFixes } from "@/domain/footprints/recording";
+import { alignTracker, checkTimeLimit, lostBatchesOf, recordFixes } from "@/domain/footprints/recording";
 import { deadlineOf } from "@/domain/footprints/store-walk";
 import { useLanguage } from "@/hooks/display/use-language";
 import { useSignal } from "@/hooks/phone/use-signal";
@@ -20,10 +20,13 @@ export function useKeepRecording(): void {
   const access = useAccess();
   const language = useLanguage();
   const showToast = useSetAtom(toastAtom);
+  const warnWalker = useEffectEvent(() => showToast(t("footprints.interrupted")));
   const report = useEffectEvent((error: unknown) => {
     logFailure(error);
-    showToast(t("footprints.interrupted"));
+    warnWalker();
   });
+
+  useEffect(() => lostBatchesOf(session.tracker).subscribe(warnWalker), [session]);
 
   // On launch and on each return, the walk is resumed or finished.
   useEffect(() => {

@@ -86,6 +86,21 @@ describe("the routes", () => {
     expect(phone.map.shown().camera.bounds.north).toBe(33.03);
   });
 
+  test("the detail lists the spots along the way", async () => {
+    await openMap(townWith({ ...bridge, lat: 33.025, lng: 130.42 }, hall));
+    for (const button of ["Routes", /^Riverside walk/]) await press(button);
+    expect(await screen.findByText("Brick Bridge")).toBeOnTheScreen();
+    expect(screen.queryByText("City Hall")).not.toBeOnTheScreen();
+  });
+
+  test("the same route can be shown a second time", async () => {
+    const phone = townWith();
+    const showRoute = ["Routes", /^Riverside walk/, "Show on map"];
+    await openMap(phone);
+    for (const button of [...showRoute, "Close", ...showRoute]) await press(button);
+    expect(phone.map.lines()).toMatchObject([{ look: "featured" }]);
+  });
+
   test("a route that is withdrawn while it is open says so", async () => {
     const phone = townWith();
     await openMap(phone);

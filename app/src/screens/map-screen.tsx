@@ -13,7 +13,7 @@ import { NewCustomSpot } from "@/components/spot/new-custom-spot";
 import { PlaceChooser } from "@/components/spot/place-chooser";
 import type { ScreenProps } from "@/constants/routes";
 import { blankCustomSpot } from "@/domain/map/custom-spots";
-import { placesAt, type Place } from "@/domain/map/places";
+import { placesAt } from "@/domain/map/places";
 import { BROWSING, useMapMode } from "@/hooks/map/use-map-mode";
 import { usePlaces } from "@/hooks/map/use-places";
 import { useSession } from "@/hooks/session/use-session";
@@ -23,9 +23,10 @@ export function MapScreen({ route: { params } }: ScreenProps<"Map">) {
   const session = useSession();
   const { all, shown } = usePlaces();
   const { mode, setMode, featured, camera, onMoved, zoomBy, lookAt } = useMapMode(params);
-  const [pressed, setPressed] = useState<Place>();
+  const [pressedId, setPressedId] = useState<string>();
   const [draft, setDraft] = useState<CustomSpot>();
 
+  const pressed = all.find(({ id }) => id === pressedId);
   const browse = () => setMode(BROWSING);
   const measure = (points: LatLng[]) => setMode({ name: "measuring", points });
   const measured = mode.name === "measuring" ? mode.points : undefined;
@@ -53,7 +54,7 @@ export function MapScreen({ route: { params } }: ScreenProps<"Map">) {
         featuredRouteId={featured.route?.id}
         measured={measured}
         onMoved={onMoved}
-        onPressSpot={setPressed}
+        onPressMarker={setPressedId}
         onPressLine={(routeId) => setMode({ name: "showing", routeId })}
         onPressPlace={takesPlaces ? takePlace : undefined}
         onLongPress={takePlace}
@@ -69,7 +70,7 @@ export function MapScreen({ route: { params } }: ScreenProps<"Map">) {
         <PlaceChooser
           // A featured spot is on the map whatever the chips say.
           places={placesAt(pressed, pressed.id === featured.place?.id ? all : shown)}
-          onClose={() => setPressed(undefined)}
+          onClose={() => setPressedId(undefined)}
         />
       )}
       {draft && <NewCustomSpot spot={draft} onSaved={() => showSaved(draft)} onClose={() => setDraft(undefined)} />}

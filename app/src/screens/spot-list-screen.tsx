@@ -6,13 +6,11 @@ import { PanelSlice } from "@/components/layout/panel-slice";
 import { ListScreen } from "@/components/layout/screen";
 import { CategoryChips } from "@/components/map/category-chips";
 import { ListOrder } from "@/components/map/list-order";
-import { NotFetchedPanel } from "@/components/map/not-fetched-panel";
+import { NoContent } from "@/components/map/no-content";
 import { PlaceRow } from "@/components/spot/place-row";
 import { PlaceSheet } from "@/components/spot/place-sheet";
 import { ShowOnMapButton } from "@/components/spot/show-on-map-button";
-import { StatusPanel } from "@/components/status/status-panel";
 import { GUTTER } from "@/constants/layout";
-import { useHasContent } from "@/hooks/content/use-content";
 import { usePlaces } from "@/hooks/map/use-places";
 import { useSettledPosition } from "@/hooks/map/use-settled-position";
 
@@ -20,7 +18,6 @@ import { useSettledPosition } from "@/hooks/map/use-settled-position";
 export function SpotListScreen() {
   const { t } = useTranslation();
   const { shown, isRead } = usePlaces();
-  const hasContent = useHasContent();
   const me = useSettledPosition();
   const [openId, setOpenId] = useState<string>();
   const rows = nearestFirst(shown, me ?? city.centre);
@@ -43,10 +40,9 @@ export function SpotListScreen() {
       <View style={styles.chips}>
         <CategoryChips />
       </View>
-      {!hasContent && <NotFetchedPanel />}
       {rows.length > 0 && <ListOrder isFromMe={me !== null} count={rows.length} />}
-      {rows.length === 0 && isRead && hasContent && (
-        <StatusPanel icon="map-marker-outline" title={t("map.list.emptyTitle")} message={t("map.list.emptyMessage")} />
+      {rows.length === 0 && isRead && (
+        <NoContent icon="map-marker-outline" title={t("map.list.emptyTitle")} message={t("map.list.emptyMessage")} />
       )}
       {open && (
         <PlaceSheet place={open} onClose={close}>

@@ -1,7 +1,7 @@
 import { city, offsetPosition } from "@machiayumi/contract";
-import { blankCustomSpot, saveCustomSpot } from "@/domain/map/custom-spots";
+import { blankCustomSpot, MAX_CUSTOM_SPOTS } from "@/domain/map/custom-spots";
 import type { Services } from "@/services";
-import type { CustomSpot } from "@/storage/custom-spots";
+import { putCustomSpot, type CustomSpot } from "@/storage/custom-spots";
 
 export const eastOfCentre = (eastM: number) => offsetPosition(city.centre, { eastM });
 
@@ -9,8 +9,11 @@ export function aCustomSpot(phone: Services, fields: Partial<CustomSpot> = {}): 
   return { ...blankCustomSpot(phone, city.centre), name: "Bench", icon: "bench", ...fields };
 }
 
-export async function addCustomSpots(phone: Services, count: number): Promise<void> {
-  for (let number = 1; number <= count; number++) {
-    await saveCustomSpot(phone, aCustomSpot(phone, { name: `Spot ${number}`, ...eastOfCentre(number * 10) }));
-  }
+export function addCustomSpots(phone: Services, count: number): Promise<void> {
+  return phone.db.transaction(async (sql) => {
+    for (let number = 1; number <= count; number++) {
+      const spot = aCustomSpot(phone, { name: `Spot ${number}`, ...eastOfCentre(number * 10) });
+      await putCustomSpot(sql, spot, { now: phone.clock.now(), limit: MAX_CUSTOM_SPOTS });
+    }
+  });
 }

@@ -32,6 +32,8 @@ function openingOf(camera: MapCamera) {
 }
 
 function move(map: MapLibreMap, camera: MapCamera): void {
+  // Back from behind another screen, the map has not yet noticed its size.
+  map.resize();
   if ("bounds" in camera) map.fitBounds(cornersOf(camera.bounds), { padding: camera.padding, linear: true });
   else map.easeTo({ center: camera.centre, zoom: camera.zoom });
 }

@@ -57,6 +57,7 @@ export function CityMap({ label, style, ...view }: CityMapProps) {
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
-  failure: { flexGrow: 1, justifyContent: "center", padding: GUTTER },
+  // The right edge is left to the buttons that may float there.
+  failure: { flexGrow: 1, justifyContent: "center", padding: GUTTER, paddingRight: 88 },
   credit: { position: "absolute", left: 0, bottom: 0, paddingHorizontal: 6, fontSize: 11, lineHeight: 18 },
 });

@@ -1,11 +1,16 @@
 import type { Route } from "@machiayumi/contract";
-import { RouteLink } from "@/components/route/route-link";
+import { StyleSheet } from "react-native";
+import { RouteFacts, RouteLink } from "@/components/route/route-link";
 import { MapCard } from "./map-card";
 
 export function RouteCard({ route, onClose }: { route: Route; onClose: () => void }) {
   return (
     <MapCard onClose={onClose}>
-      <RouteLink route={route} />
+      <RouteLink route={route} style={styles.link}>
+        <RouteFacts route={route} />
+      </RouteLink>
     </MapCard>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexDirection: "row", paddingVertical: 12 } });

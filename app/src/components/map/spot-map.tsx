@@ -9,11 +9,10 @@ import { usePosition } from "@/hooks/phone/use-position";
 import type { MapLine } from "@/services/map";
 import { CityMap, type CityMapProps } from "./city-map";
 
-interface Props extends Pick<CityMapProps, "camera" | "onMoved" | "onPressPlace" | "onPressLine" | "onLongPress"> {
+interface Props extends Omit<CityMapProps, "label" | "style" | "lines"> {
   featuredPlace?: Place;
   featuredRouteId?: string;
   measured?: LatLng[];
-  onPressSpot: (place: Place) => void;
 }
 
 function linesOf(routes: Route[] = [], featuredId?: string, measured?: LatLng[]): MapLine[] {
@@ -29,15 +28,10 @@ function MapWithMe(props: CityMapProps) {
 }
 
 /** The Map tab's map: the spots that the chips let through, the routes and the walker. */
-export function SpotMap({ featuredPlace, featuredRouteId, measured, onPressSpot, ...map }: Props) {
+export function SpotMap({ featuredPlace, featuredRouteId, measured, ...map }: Props) {
   const { t } = useTranslation();
   const { all, shown } = usePlaces();
   const routes = useContent("routes");
-
-  function pressMarker(markerId: string) {
-    const place = all.find(({ id }) => id === markerId);
-    if (place) onPressSpot(place);
-  }
 
   return (
     <MapWithMe
@@ -48,7 +42,6 @@ export function SpotMap({ featuredPlace, featuredRouteId, measured, onPressSpot,
       markers={markersOf(shown)}
       featuredMarker={featuredPlace && markerOf(featuredPlace)}
       lines={linesOf(routes, featuredRouteId, measured)}
-      onPressMarker={pressMarker}
     />
   );
 }

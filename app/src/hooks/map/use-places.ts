@@ -1,6 +1,8 @@
+import type { Route, Spot } from "@machiayumi/contract";
 import { useAtomValue } from "jotai";
 import { chosenCategoriesAtom } from "@/atoms/map";
-import { inCategories, type Place } from "@/domain/map/places";
+import { inCategories, pathOf, type Place } from "@/domain/map/places";
+import { spotsAlong } from "@/domain/map/spots-along";
 import { useContent } from "@/hooks/content/use-content";
 import { useAction } from "@/hooks/session/use-action";
 import { useStored } from "@/hooks/session/use-stored";
@@ -21,4 +23,8 @@ export function usePlaces() {
   const chosen = useAtomValue(chosenCategoriesAtom);
   const all: readonly Place[] = [...(custom ?? []), ...(published ?? [])];
   return { all, shown: inCategories(all, chosen), isRead: custom !== undefined && published !== undefined };
+}
+
+export function useSpotsAlong(route: Route): Spot[] {
+  return spotsAlong(pathOf(route), useContent("spots") ?? []);
 }

@@ -16,7 +16,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { CITY_ZOOM, MAX_ZOOM } from "@/constants/zoom";
 import { logFailure } from "@/utils/errors";
-import type { MapCamera, MapProvider, MapViewProps, Viewpoint } from ".";
+import type { MapCamera, MapProvider, MapViewProps } from ".";
 import { cornersOf, lngLatOf } from "./overlay-data";
 import { layerAbove, Overlays, type OverlayProps } from "./overlays";
 import { unpackMapFiles, type MapFiles } from "./phone-map-files";
@@ -32,11 +32,6 @@ function stopOf(camera: MapCamera) {
   return "bounds" in camera
     ? { bounds: cornersOf(camera.bounds), padding: camera.padding }
     : { center: lngLatOf(camera.centre), zoom: camera.zoom };
-}
-
-/** MapLibre's own `center` is off the middle for as long as the last move's padding lasts. */
-function viewpointOf({ bounds: [west, south, east, north], zoom }: ViewState): Viewpoint {
-  return { centre: { lat: (south + north) / 2, lng: (west + east) / 2 }, zoom };
 }
 
 function Overlay({ id, data, layers, clustering }: OverlayProps) {
@@ -72,6 +67,13 @@ function NativeMap({ files, view }: { files: MapFiles; view: MapViewProps }) {
     );
   }
 
+  // Android leaves out what it cannot yet tell, and `center` is off the middle while a move's padding lasts.
+  function reportMove({ bounds, zoom }: Partial<ViewState>) {
+    if (!bounds || zoom === undefined) return;
+    const [west, south, east, north] = bounds;
+    view.onMoved?.({ centre: { lat: (south + north) / 2, lng: (west + east) / 2 }, zoom });
+  }
+
   return (
     <Map
       ref={mapRef}
@@ -85,7 +87,7 @@ function NativeMap({ files, view }: { files: MapFiles; view: MapViewProps }) {
       touchPitch={false}
       onPress={({ nativeEvent }) => press(nativeEvent)}
       onLongPress={({ nativeEvent }) => view.onLongPress?.(placeOf(nativeEvent.lngLat))}
-      onRegionDidChange={({ nativeEvent }) => view.onMoved?.(viewpointOf(nativeEvent))}
+      onRegionDidChange={({ nativeEvent }) => reportMove(nativeEvent)}
       onDidFinishLoadingMap={() => setLoaded(true)}
       onDidFailLoadingMap={() => view.onError()}
     >

@@ -96,6 +96,13 @@ test("the viewpoint is the middle of what is visible, whatever the padding", asy
   expect(onMoved).toHaveBeenCalledWith({ centre: { lat: 33, lng: 131 }, zoom: 12 });
 });
 
+test("a move that Android reports without bounds is passed over", async () => {
+  const onMoved = jest.fn();
+  await show({ onMoved });
+  await send("onRegionDidChange", {});
+  expect(onMoved).not.toHaveBeenCalled();
+});
+
 test("files that cannot be unpacked are reported", async () => {
   jest.spyOn(console, "warn").mockImplementation(() => undefined);
   unpackMapFiles.mockRejectedValue(new Error("The disk is full."));

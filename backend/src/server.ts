@@ -52,6 +52,8 @@ export async function buildHttpStack({ settings, log }: ServerParts): Promise<Fa
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.removeContentTypeParser("text/plain");
+  // Some clients name a Content-Type on every call, which would make a DELETE's missing body an error.
+  server.addHttpMethod("DELETE", { hasBody: false, overrideExisting: true });
   server.setErrorHandler(sendProblem);
   server.addHook("onResponse", logReply);
   server.setNotFoundHandler(() => {

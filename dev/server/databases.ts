@@ -11,8 +11,7 @@ const NOT_PERMITTED = "42501";
 
 /** The dev database. Tests and benchmarks make their own on the same server. */
 export function devDatabaseUrl(): string {
-  const { DATABASE_URL } = process.env;
-  return DATABASE_URL ? readSettings({ DATABASE_URL }).databaseUrl : LOCAL_DATABASE_URL;
+  return process.env.DATABASE_URL ? readSettings(process.env).databaseUrl : LOCAL_DATABASE_URL;
 }
 
 function siblingUrl(name: string): string {

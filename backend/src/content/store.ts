@@ -58,7 +58,7 @@ export function saveContent<Kind extends ContentKind>(
   { expectedVersion, ...write }: ContentWrite<Kind> & { expectedVersion?: number },
   now: number,
 ): Promise<StoredContent<Kind>> {
-  const id: string = write.item.id;
+  const { id } = write.item;
   return withContentLock(database, async (transaction) => {
     const version = (await findContent(transaction, kind, id))?.version ?? 0;
     if (expectedVersion !== undefined && expectedVersion !== version) {

@@ -2,7 +2,7 @@ import { type CityDate, SECOND_MS } from "@machiayumi/contract";
 import type { Board } from "./standings.ts";
 
 const REFRESH_AFTER_MS = 5 * SECOND_MS;
-export const BOARD_MAX_AGE_MS = 10 * SECOND_MS;
+const BOARD_MAX_AGE_MS = 10 * SECOND_MS;
 
 interface Reading {
   from: CityDate;

@@ -7,7 +7,7 @@ import "./tables.ts";
 
 export type ReviewFilter = { show: "flagged" } | { show: "excluded" } | { show: "named"; nickname: string };
 
-export interface ReviewPage {
+interface ReviewPage {
   /** The days to list for each walker. The weeks of their open flags are listed as well. */
   days: DateRange;
   limit: number;
@@ -38,21 +38,23 @@ export async function listWalkersForReview(database: Database, filter: ReviewFil
 
   const { total } = await matching.select(({ fn }) => fn.countAll<number>().as("total")).executeTakeFirstOrThrow();
   const walkers = await matching
-    .select(({ selectFrom }) => [
+    .select((walker) => [
       "id",
       "nickname",
       "rankingOptOut",
       "excludedAt",
       "createdAt",
       jsonArrayFrom(
-        selectFrom("reviewFlags")
+        walker
+          .selectFrom("reviewFlags")
           .select(["reason", "date", "steps"])
           .whereRef("walkerId", "=", "walkers.id")
           .where("dismissedAt", "is", null)
           .orderBy("date", "desc"),
       ).as("flags"),
       jsonArrayFrom(
-        selectFrom("dailySteps")
+        walker
+          .selectFrom("dailySteps")
           .select(["date", "steps", "source"])
           .whereRef("walkerId", "=", "walkers.id")
           .where((is) => is.between("date", page.days.from, page.days.to).or(isInFlaggedWeek))

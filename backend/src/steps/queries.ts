@@ -1,4 +1,4 @@
-import type { DateRange, DaySteps, StepSource } from "@machiayumi/contract";
+import type { DaySteps, StepSource } from "@machiayumi/contract";
 import { sql } from "kysely";
 import type { Database } from "../database/database.ts";
 import "./tables.ts";
@@ -24,14 +24,4 @@ export function listDays(database: Database, walkerId: string): Promise<DaySteps
     .where("walkerId", "=", walkerId)
     .orderBy("date")
     .execute();
-}
-
-export async function sumSteps(database: Database, walkerId: string, { from, to }: DateRange): Promise<number> {
-  const { total } = await database
-    .selectFrom("dailySteps")
-    .select(({ fn }) => fn.sum<number | null>("steps").as("total"))
-    .where("walkerId", "=", walkerId)
-    .where((is) => is.between("date", from, to))
-    .executeTakeFirstOrThrow();
-  return total ?? 0;
 }

@@ -5,7 +5,6 @@ import { expect, it } from "vitest";
 import { setUpBackend } from "../../test/backend.ts";
 import { TODAY } from "../../test/clock.ts";
 import { addWalker } from "../../test/walkers.ts";
-import { BOARD_MAX_AGE_MS } from "../board-cache.ts";
 
 const backend = setUpBackend();
 
@@ -42,7 +41,7 @@ it("ranks as SQL's RANK() over the days does, after any racing uploads", async (
     fc.asyncProperty(town, async (walkers) => {
       await backend.database.deleteFrom("walkers").execute();
       const phones = await Promise.all(walkers.map(uploadAllAtOnce));
-      backend.clock.advance(BOARD_MAX_AGE_MS);
+      backend.clock.advance(10_000);
 
       for (const period of PERIODS) {
         const expected = await rankWithSql(period);

@@ -51,6 +51,15 @@ describe("DELETE /device/{id}", () => {
     expect((await deleteData(phone)).statusCode).toBe(204);
   });
 
+  it("needs no body, even when the client names a Content-Type", async () => {
+    const phone = await addWalker(backend);
+    const headers = { ...phone.headers, "content-type": "application/json" };
+
+    const reply = await backend.server.inject({ method: "DELETE", url: `/device/${phone.deviceId}`, headers });
+
+    expect(reply.statusCode).toBe(204);
+  });
+
   it("refuses to delete another walker", async () => {
     const other = await addWalker(backend);
 

@@ -10,19 +10,19 @@ function TrailDrawing() {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 360 210" preserveAspectRatio="xMidYMid slice">
       <Rect width={360} height={210} fill={hero} />
-      <Circle cx={92} cy={66} r={34} fill={gold} />
-      <Path d="M0 104Q60 70 130 96T360 80V210H0Z" fill={heroBar} />
-      <Path d="M0 170Q110 160 180 100T300 84Q335 104 360 128V210H0Z" fill={hero} opacity={0.65} />
+      <Circle cx={122} cy={58} r={30} fill={gold} />
+      <Path d="M0 84Q60 52 130 78T360 56V210H0Z" fill={heroBar} />
+      <Path d="M0 140Q100 130 170 80T280 74Q325 100 360 112V210H0Z" fill={hero} opacity={0.65} />
       <Path
-        d="M110 206C230 190 300 160 240 136S210 100 244 78"
+        d="M360 132C300 128 190 118 200 98S250 92 228 72"
         fill="none"
         stroke={onHero}
         strokeWidth={5}
         strokeLinecap="round"
         strokeDasharray="0.1 12"
       />
-      <Path d="M249 24L286 36L249 49Z" fill={heroAccent} />
-      <Path d="M248 23V70" stroke={onHero} strokeWidth={3} strokeLinecap="round" />
+      <Path d="M227 22L262 33L227 45Z" fill={heroAccent} />
+      <Path d="M226 21V61" stroke={onHero} strokeWidth={3} strokeLinecap="round" />
     </Svg>
   );
 }

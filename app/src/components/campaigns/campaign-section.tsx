@@ -14,16 +14,22 @@ import { CampaignPoster } from "./campaign-poster";
 import { GoalBars } from "./goal-bars";
 import { NextStep } from "./next-step";
 
+function CardFoot({ standing }: { standing: Standing }) {
+  return (
+    <Row>
+      <View style={styles.texts}>
+        <NextStep standing={standing} />
+      </View>
+      <Icon name="chevron-right" color="quiet" />
+    </Row>
+  );
+}
+
 function Card({ standing }: { standing: Standing }) {
   return (
     <Panel cover={<CampaignPoster standing={standing} />}>
       <GoalBars standing={standing} />
-      <Row>
-        <View style={styles.texts}>
-          <NextStep standing={standing} />
-        </View>
-        <Icon name="chevron-right" color="quiet" />
-      </Row>
+      <CardFoot standing={standing} />
     </Panel>
   );
 }
@@ -41,9 +47,9 @@ function CompactCard({ standing }: { standing: Standing }) {
           <Text variant="caption" color="quiet">
             {range(campaignPeriod(campaign))}
           </Text>
-          <NextStep standing={standing} />
         </View>
       </Row>
+      <CardFoot standing={standing} />
     </Panel>
   );
 }

@@ -59,6 +59,6 @@ export function StampSlot({ spotId, place, stamp, me, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  slot: { width: "33.3%", minWidth: 106, alignItems: "center", gap: 3, paddingHorizontal: 3 },
-  wide: { width: "50%" },
+  slot: { flexBasis: "33%", flexGrow: 1, minWidth: 100, alignItems: "center", gap: 3, paddingHorizontal: 3 },
+  wide: { flexBasis: "100%" },
 });

@@ -7,19 +7,20 @@ const OUT_OF_VIEW_MS = 1500;
  * only after it has been out of view.
  */
 export function createCodeGate(clock: Clock) {
-  const admittedLastSeenAt = new Map<string, number>();
-  let isOpen = true;
+  const lastSeenAt = new Map<string, number>();
+  let beingHandled: string | null = null;
 
   return {
     admits(text: string): boolean {
-      const isStillInView = clock.now() - (admittedLastSeenAt.get(text) ?? -Infinity) <= OUT_OF_VIEW_MS;
-      if (isStillInView || isOpen) admittedLastSeenAt.set(text, clock.now());
-      if (isStillInView || !isOpen) return false;
-      isOpen = false;
-      return true;
+      const isStillInView = clock.now() - (lastSeenAt.get(text) ?? -Infinity) <= OUT_OF_VIEW_MS;
+      const isAdmitted = beingHandled === null && !isStillInView;
+      if (isAdmitted) beingHandled = text;
+      // A code that is waiting its turn is not marked as seen, so it gets through as soon as the gate reopens.
+      if (isStillInView || text === beingHandled) lastSeenAt.set(text, clock.now());
+      return isAdmitted;
     },
     reopen: () => {
-      isOpen = true;
+      beingHandled = null;
     },
   };
 }

@@ -31,6 +31,16 @@ describe("the code gate", () => {
     expect(answers).not.toContain(true);
   });
 
+  it("does not repeat a code that came back into view while it was being dealt with", () => {
+    const { clock, gate } = gateThatAdmitted("sign");
+    clock.advance(5 * SECOND_MS);
+    gate.admits("sign");
+
+    gate.reopen();
+
+    expect(gate.admits("sign")).toBe(false);
+  });
+
   it("admits the same code again after it has been out of view", () => {
     const { clock, gate } = gateThatAdmitted("sign");
     gate.reopen();

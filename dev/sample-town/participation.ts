@@ -56,7 +56,7 @@ function answersOf(index: number, { entryFormFields }: Campaign): Record<string,
   const person = index % SECOND_PHONE_EVERY === 1 ? index - 1 : index;
   const home = person % HOUSEMATE_EVERY === 3 ? person - 1 : person;
   const [family, familyKana] = pick(FAMILY_NAMES, `family ${home}`);
-  const [given, givenKana] = pick(GIVEN_NAMES, `given ${person}`);
+  const [given, givenKana] = pick(GIVEN_NAMES, `given name ${person}`);
   const district = pick(DISTRICTS, `district ${home}`);
   const known: Partial<Record<string, string>> = {
     name: `${family} ${given}`,

@@ -1,7 +1,7 @@
 import type { Campaign, Language } from "@machiayumi/contract";
 import { type DrawPlace, type DrawResult, isWinning } from "@machiayumi/contract/admin/draws";
 import { rowsBefore } from "@machiayumi/contract/admin/paging";
-import type { CsvRow } from "../admin/csv.ts";
+import type { CsvRows } from "../admin/csv.ts";
 import type { Database } from "../database/database.ts";
 import { problem } from "../http/problem.ts";
 import { CSV_WORDS } from "../participation/csv-words.ts";
@@ -45,7 +45,7 @@ export async function getDrawResult(database: Database, campaignId: string, page
 }
 
 /** Only those who get a prize, so that the file can go straight to address labels. */
-export function winnerRows(campaign: Campaign, places: DrawPlace[], language: Language): CsvRow[] {
+export function winnerRows(campaign: Campaign, places: DrawPlace[], language: Language): CsvRows {
   const words = CSV_WORDS[language];
   const winners = places.filter(isWinning).flatMap(({ entry, ...place }) => (entry ? [{ ...entry, ...place }] : []));
   const { headings, cellsOf } = entryColumns(campaign, winners, language);

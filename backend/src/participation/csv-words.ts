@@ -36,8 +36,8 @@ const en: typeof ja = {
     kana: "Name in kana",
     postalCode: "Postal code",
     address: "Address",
-    phone: "Phone",
-    email: "Email",
+    phone: "Phone number",
+    email: "Email address",
   },
   states: {
     eligible: "In the draw",

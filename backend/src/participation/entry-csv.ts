@@ -1,7 +1,7 @@
 import { type Campaign, cityDateTimeOf, isKnownEntryField, type Language } from "@machiayumi/contract";
 import { answeredFields, answerOf, type Entry, type ReviewedEntry } from "@machiayumi/contract/admin/participation";
 import { formatIncompletePhoneNumber } from "libphonenumber-js";
-import type { CsvRow } from "../admin/csv.ts";
+import type { CsvRows } from "../admin/csv.ts";
 import { CSV_WORDS } from "./csv-words.ts";
 
 // Quoted or not, Excel turns 007 into 7 and the house number 1-2-3 into a date.
@@ -34,12 +34,10 @@ export function entryColumns(campaign: Campaign, entries: Entry[], language: Lan
   };
 }
 
-export function entryRows(campaign: Campaign, entries: ReviewedEntry[], language: Language): CsvRow[] {
+export function* entryRows(campaign: Campaign, entries: ReviewedEntry[], language: Language): CsvRows {
   const words = CSV_WORDS[language];
   const { headings, cellsOf } = entryColumns(campaign, entries, language);
   const sharedFields = ({ matches }: ReviewedEntry) => matches.map(({ field }) => words.fields[field]).join(" / ");
-  return [
-    [...headings, words.standing, words.matches],
-    ...entries.map((entry) => [...cellsOf(entry), words.states[entry.standing], sharedFields(entry)]),
-  ];
+  yield [...headings, words.standing, words.matches];
+  for (const entry of entries) yield [...cellsOf(entry), words.states[entry.standing], sharedFields(entry)];
 }

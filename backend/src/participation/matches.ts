@@ -12,11 +12,12 @@ const CONTACT_FIELDS: ContactMatch["field"][] = ["phone", "email", "address"];
 
 function entriesSharing(field: ContactMatch["field"], campaignId: string) {
   const key = sql.ref(`${field}Key`);
-  const ofCampaign = sql`entries where campaign_id = ${campaignId} and ${key} is not null`;
+
   return sql`
     select unnest(array_agg(id)) as entry_id, unnest(array_agg(receipt)) as own, ${sql.lit(field)} as field,
            count(*) as entry_count, min(receipt) as lowest, max(receipt) as highest
-    from ${ofCampaign} group by ${key} having count(*) > 1
+    from entries where campaign_id = ${campaignId} and ${key} is not null
+    group by ${key} having count(*) > 1
   `;
 }
 

@@ -18,6 +18,7 @@ interface Props {
   height: number;
 }
 
+const PIXELS_PER_TICK = 50;
 const TICK = { fill: "var(--color-quiet)", fontSize: 13 };
 
 /** One bar a day. The pointer and the arrow keys both show a day's figure, and a screen reader says it. */
@@ -47,6 +48,8 @@ export function DayChart({ name, summary, days, height }: Props) {
         width="auto"
         tickFormatter={format.number}
         tick={TICK}
+        tickCount={Math.round(height / PIXELS_PER_TICK)}
+        niceTicks="snap125"
         allowDecimals={false}
         axisLine={false}
         tickLine={false}

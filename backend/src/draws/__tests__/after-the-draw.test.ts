@@ -14,7 +14,7 @@ const places = async () => (await editor.get("/campaigns/c1/draw")).json().place
 const outcomes = async () => (await places()).map(({ outcome }) => outcome);
 const exportWinners = () => editor.post("/campaigns/c1/winners.csv", { language: "en" });
 const edit = (changes) =>
-  editor.put("/content/campaigns/c1", { item: { ...campaign, ...changes }, published: true, version: 1 });
+  editor.post("/content/campaigns", { item: { ...campaign, ...changes }, published: true, version: 1 });
 
 beforeEach(async () => {
   editor = await signedInEditor(backend);

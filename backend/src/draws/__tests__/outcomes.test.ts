@@ -1,5 +1,5 @@
 import { isWinning } from "@machiayumi/contract/admin/draws";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, it } from "vitest";
 import { withOutcomes } from "../outcomes.ts";
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { beforeEach, expect, it } from "vitest";
 import { setUpBackend } from "../../test/backend.ts";
 import { addContent } from "../../test/content.ts";

@@ -1,5 +1,5 @@
 import { addDays, datesIn, instantOfCityDateTime } from "@machiayumi/contract";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { beforeEach, describe, expect, it } from "vitest";
 import { setUpBackend } from "../../test/backend.ts";
 import { addContent } from "../../test/content.ts";

@@ -20,7 +20,7 @@ export const ja = {
   optedOut: "ランキング不参加",
   sources: { health: "ヘルスケアで計測", motion: "端末のセンサーで計測" },
   flags: {
-    over_daily_limit: { title: "1日の上限を超える歩数", detail: "{{date}}に{{steps}}歩（集計には含めていません）" },
+    over_daily_limit: { title: "1日の上限を超える歩数", detail: "{{date}}に{{steps}}歩（集計対象外）" },
     heavy_week: { title: "5万歩を超える日が週に3日以上", detail: "{{date}}からの週、最多で{{steps}}歩" },
   },
   moreFlags: "ほか{{number}}件",

@@ -15,7 +15,8 @@ export function DayCharts({ days }: { days: DayTotal[] }) {
     {
       name: t("overview.walkers"),
       unit: t("overview.days.walkersADay"),
-      mean: Math.round(sumOf("walkers") / days.length),
+      // The days before the app's launch would drag the mean down.
+      mean: Math.round(sumOf("walkers") / days.filter(({ walkers }) => walkers > 0).length),
       valueOn: ({ walkers }: DayTotal) => walkers,
     },
     {
@@ -39,7 +40,7 @@ export function DayCharts({ days }: { days: DayTotal[] }) {
             <DayChart
               name={name}
               summary={t("overview.days.chart", { name })}
-              height={260}
+              height={300}
               days={days.map((day) => ({ date: day.date, value: valueOn(day), isMarked: isWeekend(day.date) }))}
             />
           </figure>

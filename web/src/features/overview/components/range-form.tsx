@@ -21,7 +21,7 @@ export function RangeForm({ range, today, onChange }: Props) {
 
   return (
     <Form form={form} onSubmit={onChange}>
-      <div className="grid items-start gap-3 rounded-lg bg-ground p-3 sm:grid-cols-[12rem_12rem_max-content]">
+      <div className="grid items-start gap-3 rounded-lg bg-ground p-3 sm:grid-cols-[minmax(0,16rem)_minmax(0,16rem)_max-content]">
         <TextField name="from" label={t("overview.range.from")} {...calendar} />
         <TextField name="to" label={t("overview.range.to")} {...calendar} />
         <Button type="submit" variant="primary" className="sm:mt-7.5">

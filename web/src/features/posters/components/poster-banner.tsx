@@ -22,14 +22,14 @@ export function PosterBanner({ spot, campaign }: { spot: Spot; campaign?: Campai
     <div className="flex min-h-0 flex-1 flex-col overflow-hidden rounded-lg bg-brand wrap-anywhere text-white">
       <div className="relative flex-1" style={{ background: CATEGORY_COLORS[spot.category] }}>
         {picture ? (
-          <img src={picture} alt="" className="absolute size-full object-cover" />
+          <img src={picture} alt="" className="absolute size-full object-cover object-[center_35%]" />
         ) : (
           <Icon strokeWidth={1.25} className="absolute inset-0 m-auto size-3/5" />
         )}
       </div>
-      <div className="px-8 py-6">
+      <div className="flex flex-wrap items-baseline gap-x-6 px-8 py-4">
         {!campaign && (
-          <p className="mb-1 flex items-center gap-2 text-sm text-on-brand-quiet">
+          <p className="mb-1 flex w-full items-center gap-2 text-sm text-on-brand-quiet">
             <Icon />
             {t(category, { lng: "ja" })} / <span lang="en">{t(category, { lng: "en" })}</span>
           </p>

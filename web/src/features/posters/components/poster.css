@@ -2,8 +2,15 @@
 .poster {
   container-type: inline-size;
   aspect-ratio: 210 / 297;
-  color-scheme: light;
   print-color-adjust: exact;
+
+  /* Paper has no dark theme. */
+  --color-brand: #23406e;
+  --color-accent: #b8401f;
+  --color-ink: #1c2230;
+  --color-quiet: #565c69;
+  --color-caution: #6b4a00;
+  --color-caution-soft: #fdf0cf;
 
   > * {
     --spacing: 0.5cqw;

@@ -16,38 +16,37 @@ export function Poster({ spot, campaign }: { spot: Spot; campaign?: Campaign }) 
 
   return (
     <article lang="ja" aria-label={spot.name} className="poster relative bg-white text-ink not-print:shadow-lg">
-      <div className="absolute inset-10 flex flex-col gap-6">
+      <div className="absolute inset-10 flex flex-col gap-5">
         <header className="flex items-center gap-4">
           <img src={logoUrl} alt="" className="size-15" />
-          <Bilingual text="appName" className="text-xl text-brand" />
-          <p className="ml-auto text-right">
-            <b className="block text-base">{`${city.name} ${ja.sheet.official}`}</b>
-            <span lang="en" className="block text-xs text-quiet">{`${city.nameEn} ${en.sheet.official}`}</span>
+          <p>
+            <b className="block text-xl leading-tight text-brand">{ja.sheet.appName}</b>
+            <span className="block text-sm">{`${city.name} ${ja.sheet.official}`}</span>
           </p>
+          <div className="ml-auto text-right">
+            <Bilingual text="getApp" className="text-base" />
+          </div>
         </header>
         <PosterBanner spot={spot} campaign={campaign} />
         <div className="flex items-center gap-8">
           <div className="shrink-0 rounded-lg bg-accent p-2">
-            <QRCodeSVG value={code} title={code} level="H" marginSize={QUIET_ZONE_MODULES} className="size-88" />
+            <QRCodeSVG value={code} title={code} level="Q" marginSize={QUIET_ZONE_MODULES} className="size-82" />
           </div>
           <div className="flex flex-col gap-6">
             <Bilingual text={`${kind}Lead`} className="text-xl text-accent" />
             <ol className="flex flex-col gap-5">
-              {(["open", "scan", `${kind}Result`] as const).map((step, index) => (
+              {(["open", "tap", `${kind}Result`] as const).map((step, index) => (
                 <li key={step} className="flex items-center gap-4">
                   <b className="grid size-11 shrink-0 place-items-center rounded-full bg-brand font-figure text-lg text-white">
                     {index + 1}
                   </b>
-                  <Bilingual text={step} className="text-base" />
+                  <Bilingual text={step} className="text-lg" />
                 </li>
               ))}
             </ol>
-            <div className="rounded-lg bg-ground px-4 py-3">
-              <Bilingual text="getApp" className="text-sm" />
-            </div>
           </div>
         </div>
-        <footer className="flex items-center gap-5 rounded-lg bg-caution-soft px-6 py-4 text-caution">
+        <footer className="flex items-center gap-5 rounded-lg bg-caution-soft px-6 py-3 text-caution">
           <TriangleAlert className="size-11" />
           <Bilingual text="safety" className="text-base" />
         </footer>
@@ -60,7 +59,7 @@ function Bilingual({ text, className }: { text: keyof typeof ja.sheet; className
   return (
     <p className="flex flex-col">
       <b className={className}>{ja.sheet[text]}</b>
-      <span lang="en" className="text-xs text-quiet">
+      <span lang="en" className="text-sm text-quiet">
         {en.sheet[text]}
       </span>
     </p>

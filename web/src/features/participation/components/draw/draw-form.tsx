@@ -73,7 +73,7 @@ export function DrawForm({ campaign, entryCount, candidateCount, matchingCount }
         </Form>
       </Panel>
       <Panel title={t("participation.draw.rules.title")}>
-        <ul className="flex flex-col gap-3">
+        <ul className="flex flex-col gap-3 [word-break:auto-phrase]">
           {RULES.map((rule) => (
             <li key={rule} className="flex gap-2">
               <Check className="mt-0.75 text-good" />

@@ -70,6 +70,7 @@ test("a conflict between two editors", async ({ office, otherTab }) => {
   await title(office).fill("春のウォーキング大会を開きます");
   await office.press(editor.saveDraft);
   await expect(office.text(conflict.both)).toBeVisible();
+  await expect(office.text(editor.saved.draft)).toBeHidden();
   await shoot(office, "conflict");
   await office.press(conflict.takeTheirs);
   await office.confirm(editor.delete);

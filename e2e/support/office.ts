@@ -53,6 +53,8 @@ export const test = base.extend<{ officeUrl: string; office: Office; otherTab: O
     const faults: string[] = [];
     const page = await context.newPage();
     await page.addInitScript((chosen) => localStorage.setItem("machiayumi.language", chosen), language);
+    // Vite's dev server would otherwise reload the page whenever a file is saved.
+    await page.routeWebSocket(/\/admin\//, () => undefined);
     page.on("pageerror", (error) => faults.push(error.message));
     await page.addInitScript(() => {
       addEventListener("securitypolicyviolation", ({ violatedDirective, blockedURI }) => {

@@ -34,7 +34,7 @@ export function SearchBox({
         aria-label={label}
         placeholder={label}
         maxLength={SEARCH_MAX_LENGTH}
-        className="pl-10"
+        className="pl-10 text-ellipsis"
         value={typed ?? value}
         onChange={({ target }) => setTyped(target.value)}
       />

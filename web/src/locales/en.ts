@@ -29,7 +29,7 @@ export const en: typeof ja = {
   categories: {
     facility: "City facility",
     tourism: "Sightseeing",
-    heritage: "Heritage",
+    heritage: "Heritage and culture",
     mileageShop: "Health mileage shop",
     arSpot: "AR spot",
   },
@@ -100,6 +100,7 @@ export const en: typeof ja = {
     not_found: "This was not found. It may have been deleted.",
     body_too_large: "This is over the size limit. Make it smaller and try again.",
     unsupported_media_type: "This type of file is not supported.",
+    import_refused: "This file could not be imported. Check its contents.",
     rate_limited: "There have been too many requests. Wait a minute and try again.",
     internal_error: "Something unexpected went wrong. If it goes on, tell whoever runs the server.",
     unavailable: "The server is unavailable. Try again shortly.",

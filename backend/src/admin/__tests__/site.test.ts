@@ -29,7 +29,7 @@ it("leads from /admin to /admin/", async () => {
 });
 
 it("lets the page run only its own scripts, and no site frame it", async () => {
-  const policy = (await server.inject("/admin/")).headers["content-security-policy"];
+  const policy = (await backend.server.inject("/admin/")).headers["content-security-policy"];
   expect(policy.split(";")).toEqual(expect.arrayContaining(["script-src 'self'", "frame-ancestors 'none'"]));
 });
 

@@ -2,6 +2,7 @@ import "maplibre-gl/dist/maplibre-gl.css";
 import tilesPath from "@machiayumi/city/map.pmtiles?url";
 import { city, type LatLng } from "@machiayumi/contract";
 import { baseStyle } from "@machiayumi/contract/map/base-style";
+import { boundsOf } from "@machiayumi/contract/map/bounds";
 import { Map, NavigationControl, type MapProps, type MapRef } from "@vis.gl/react-maplibre";
 import { useMemo, useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,26 +22,13 @@ interface Props extends MapProps {
   ref?: Ref<MapRef>;
 }
 
-function boundsOf(places: readonly LatLng[]): [number, number, number, number] {
-  if (places.length === 0) return [city.bounds.west, city.bounds.south, city.bounds.east, city.bounds.north];
-  return places.reduce<[number, number, number, number]>(
-    ([west, south, east, north], { lat, lng }) => [
-      Math.min(west, lng),
-      Math.min(south, lat),
-      Math.max(east, lng),
-      Math.max(north, lat),
-    ],
-    [180, 90, -180, -90],
-  );
-}
-
 export function CityMap({ label, frame = [], className, children, ...map }: Props) {
   const { t } = useTranslation();
   const scheme = useColorScheme();
   const language = useLanguage();
   const style = useMemo(() => baseStyle({ tilesUrl: TILES_URL, scheme, language }), [scheme, language]);
   const [mapLibre] = useState(loadMapLibre);
-  const [bounds] = useState(() => boundsOf(frame));
+  const [{ west, south, east, north }] = useState(() => (frame.length > 0 ? boundsOf(frame) : city.bounds));
   const [isDrawn, setIsDrawn] = useState(false);
   const [cannotStart, setCannotStart] = useState(false);
 
@@ -59,7 +47,10 @@ export function CityMap({ label, frame = [], className, children, ...map }: Prop
       <Map
         mapLib={mapLibre}
         mapStyle={style}
-        initialViewState={{ bounds, fitBoundsOptions: { padding: frame.length > 0 ? 48 : 0, maxZoom: 15.5 } }}
+        initialViewState={{
+          bounds: [west, south, east, north],
+          fitBoundsOptions: { padding: frame.length > 0 ? 48 : 0, maxZoom: 15.5 },
+        }}
         maxZoom={19}
         maxPitch={0}
         dragRotate={false}

@@ -114,7 +114,7 @@ export const en: typeof ja = {
     description: "Your changes have not been saved yet. Look at theirs, then choose what to do.",
     field: "What changed",
     theirs: "It is now",
-    both: "You changed it too",
+    both: "You too",
     blank: "(blank)",
     changed: "(changed)",
     deleted: "This draft has been deleted. If you keep your changes and save, it is added again.",

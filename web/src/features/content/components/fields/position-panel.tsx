@@ -1,4 +1,5 @@
-import { city, spotSchema, tidyLine, type LatLng, type Spot } from "@machiayumi/contract";
+import { spotSchema, tidyLine, type LatLng, type Spot } from "@machiayumi/contract";
+import { isInCity } from "@machiayumi/contract/map/bounds";
 import { Marker, type MapRef } from "@vis.gl/react-maplibre";
 import { useRef, type ClipboardEvent } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
@@ -13,11 +14,6 @@ import { PickingMap } from "./picking-map";
 const placeSchema = spotSchema.pick({ lat: true, lng: true });
 // As map sites copy a position: "33.025, 130.435".
 const COPIED_POSITION = /^(-?\d+\.\d+)[, ]+(-?\d+\.\d+)$/;
-
-function isInCity({ lat, lng }: LatLng): boolean {
-  const { west, south, east, north } = city.bounds;
-  return lat >= south && lat <= north && lng >= west && lng <= east;
-}
 
 export function PositionPanel() {
   const { t } = useTranslation();

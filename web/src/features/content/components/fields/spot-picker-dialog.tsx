@@ -55,7 +55,7 @@ export function SpotPickerDialog({ chosen, onToggle, onClose }: Props) {
                   )}
                   <ItemHeading kind="spots" record={spot} />
                   <span className="text-sm text-quiet max-md:hidden">{t(`categories.${spot.item.category}`)}</span>
-                  <StatusBadge status={spot.status} />
+                  {spot.status !== "published" && <StatusBadge status={spot.status} />}
                 </button>
               ))
             )

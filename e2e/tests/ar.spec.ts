@@ -1,19 +1,19 @@
 import path from "node:path";
 import sharp from "sharp";
+import { openArTab, setUpAr } from "../support/ar.ts";
 import { expect, test } from "../support/fixtures.ts";
 import type { Preview } from "../support/preview.ts";
 
 const PONY = path.join(import.meta.dirname, "../../dev/sample-town/pictures/ar-pit-pony.svg");
 const SAMPLE_SIDE = 48;
 
-const sample = (picture: sharp.Sharp) => picture.resize(SAMPLE_SIDE, SAMPLE_SIDE).ensureAlpha().raw().toBuffer();
-
-/** The square in the middle of a picture, `share` of its width across. */
+/** A small RGBA copy of the square in the middle of a picture, `share` of its width across. */
 async function middleOf(picture: Buffer, share: number): Promise<Buffer> {
   const { width, height } = await sharp(picture).metadata();
   const side = Math.round(width * share);
   const corner = { left: Math.round((width - side) / 2), top: Math.round((height - side) / 2) };
-  return sample(sharp(picture).extract({ ...corner, width: side, height: side }));
+  const square = sharp(picture).extract({ ...corner, width: side, height: side });
+  return square.resize(SAMPLE_SIDE).ensureAlpha().raw().toBuffer();
 }
 
 /** The share of `wanted`'s opaque pixels that have about the same colour in `found`. */
@@ -25,13 +25,13 @@ function likeness(wanted: Buffer, found: Buffer): number {
 }
 
 /** The pony is at eye level and towards its spot, which is north of where the walker stands. */
-async function faceThePony({ loadSeasonedWalker, control, press, text }: Preview) {
-  await loadSeasonedWalker();
-  await control("Stand at No. 1 Headframe");
-  await press("AR", "tab");
-  await press("Start AR");
-  await press("I have stopped");
-  await expect(text("Tap the picture to read its story")).toBeVisible();
+async function faceThePony(app: Preview) {
+  await openArTab(app);
+  await setUpAr(app);
+  await app.control("Stand at No. 1 Headframe");
+  await app.press("Start AR");
+  await app.press("I have stopped");
+  await expect(app.text("Tap the picture to read its story")).toBeVisible();
 }
 
 async function takePhoto({ press, controls }: Preview): Promise<Buffer> {
@@ -43,7 +43,8 @@ async function takePhoto({ press, controls }: Preview): Promise<Buffer> {
 test("the photo in the gallery holds the artwork", async ({ app }) => {
   await faceThePony(app);
   const photo = await takePhoto(app);
-  expect(likeness(await sample(sharp(PONY)), await middleOf(photo, 0.75))).toBeGreaterThan(0.9);
+  const artwork = await sharp(PONY).png().toBuffer();
+  expect(likeness(await middleOf(artwork, 1), await middleOf(photo, 0.75))).toBeGreaterThan(0.9);
 });
 
 test("with the artwork off centre, the photo matches what was on screen", async ({ app }) => {
@@ -71,4 +72,17 @@ test("the photo has the pavement where the shutter was", async ({ app }) => {
     .toBuffer();
   // The controls sit on a dark band, and all of the pavement is pale.
   expect(Math.min(...bottom)).toBeGreaterThan(140);
+});
+
+test("a tap on the artwork, where it has floated to, opens its story", async ({ app }) => {
+  await faceThePony(app);
+  await app.control("Turn left");
+  await app.press("Picture at No. 1 Headframe");
+  await expect(app.text(/sturdy ponies/)).toBeVisible();
+});
+
+test("dragging the street turns the phone away from the artwork", async ({ app }) => {
+  await faceThePony(app);
+  await app.phone.dragTo(app.phone, { sourcePosition: { x: 20, y: 150 }, targetPosition: { x: 370, y: 150 } });
+  await expect(app.text("Turn to your right")).toBeVisible();
 });

@@ -53,7 +53,7 @@ function GallerySection() {
         <Image
           key={index}
           source={{ uri }}
-          alt={`Saved photo ${index + 1}`}
+          accessibilityLabel={`Saved photo ${index + 1}`}
           contentFit="contain"
           style={styles.photo}
         />

@@ -8,7 +8,8 @@ test("AR distance gate", async () => {
 
   await openArTab(phone);
 
-  expect(await screen.findByText("200 m north")).toBeOnTheScreen();
+  expect(await screen.findByText("200 m")).toBeOnTheScreen();
+  expect(screen.getByText("north")).toBeOnTheScreen();
   expect(screen.getByText("Come within 30 m to start")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Start AR" })).toBeDisabled();
 });

@@ -38,7 +38,7 @@ export function PhotoPreview({ shot, asset, onClose }: { shot: Shot; asset: ArAs
         {photo && (
           <Image
             source={{ uri: photo.uri }}
-            alt={t("ar.photo.alt")}
+            accessibilityLabel={t("ar.photo.alt")}
             accessible
             contentFit="contain"
             cachePolicy="none"

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Figure } from "@/components/display/figure";
 import { Icon } from "@/components/display/icon";
 import { IconDisc } from "@/components/display/icon-disc";
 import { Text } from "@/components/display/text";
@@ -29,12 +30,11 @@ function Dial({ bearingDeg }: { bearingDeg: number }) {
 
 function Distance({ distanceM, bearingDeg }: { distanceM: number; bearingDeg: number }) {
   const { t } = useTranslation();
-  const { value, unit } = distanceParts(distanceM);
   return (
-    <Text variant="figureLarge">
-      {value}
-      <Text variant="strong">{` ${unit} ${t(`ar.points.${compassPoint(bearingDeg)}`)}`}</Text>
-    </Text>
+    <Row style={styles.distance}>
+      <Figure variant="figureLarge" unitColor="text" {...distanceParts(distanceM)} />
+      <Text variant="strong">{t(`ar.points.${compassPoint(bearingDeg)}`)}</Text>
+    </Row>
   );
 }
 
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   north: { position: "absolute", top: 3, fontSize: 12, lineHeight: 16 },
+  distance: { alignItems: "baseline", flexWrap: "wrap" },
   texts: { flex: 1 },
 });

@@ -17,6 +17,8 @@ export async function startTranslations() {
   await i18next.use(initReactI18next).init({
     lng: preferredLanguage(),
     resources: { ja: { translation: ja }, en: { translation: en } },
+    // English has no word for Japanese counters such as 人 and 件.
+    returnEmptyString: true,
     // React escapes what it renders.
     interpolation: { escapeValue: false },
   });

@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: city.appId,
+    buildNumber: "1",
     config: { usesNonExemptEncryption: false },
     // The plugins keep the usage texts that are already here.
     infoPlist: {
@@ -29,6 +30,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: city.appId,
+    versionCode: 1,
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {

@@ -23,7 +23,14 @@ export function TitleBar({ title, color, children }: Props) {
   return (
     <Row gap={0} style={[styles.bar, { marginTop: top }]}>
       <IconButton icon="arrow-left" label={t("common.back")} color={color} onPress={() => navigation.goBack()} />
-      <Text role="heading" variant="title" color={color} maxFontSizeMultiplier={1.5} style={styles.title}>
+      <Text
+        role="heading"
+        variant="title"
+        color={color}
+        maxFontSizeMultiplier={1.5}
+        numberOfLines={2}
+        style={styles.title}
+      >
         {title}
       </Text>
       {children}

@@ -31,6 +31,19 @@ test("two taps 217 points apart measure about 500 m", async ({ page, app }) => {
   await expect(app.text(/^(49|50)\d m$/)).toBeVisible();
 });
 
+test("a tapped pin moves up to where its sheet leaves it in view", async ({ page, app }) => {
+  const map = mapOf(page, app);
+  const sheet = app.phone.getByRole("dialog", { name: "Old Station" });
+  await map.open();
+  for (const button of ["List", "Old Station", "Show on map"]) await app.press(button);
+  await map.tap();
+  await sheet.getByRole("button", { name: "Close" }).click();
+
+  await map.tap(0, -215);
+
+  await expect(sheet).toBeVisible();
+});
+
 test("the map asks no other host for anything", async ({ page, app }) => {
   const hosts = new Set<string>();
   page.on("request", (request) => {

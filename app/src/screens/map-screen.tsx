@@ -22,7 +22,7 @@ import type { CustomSpot } from "@/storage/custom-spots";
 export function MapScreen({ route: { params } }: ScreenProps<"Map">) {
   const session = useSession();
   const { all, shown } = usePlaces();
-  const { mode, setMode, featured, camera, onMoved, zoomBy, lookAt } = useMapMode(params);
+  const { mode, setMode, featured, camera, onMoved, onLayout, zoomBy, lookAt, liftAboveSheet } = useMapMode(params);
   const [pressedId, setPressedId] = useState<string>();
   const [draft, setDraft] = useState<CustomSpot>();
 
@@ -32,6 +32,12 @@ export function MapScreen({ route: { params } }: ScreenProps<"Map">) {
   const measured = mode.name === "measuring" ? mode.points : undefined;
   const takesPlaces = mode.name === "measuring" || mode.name === "adding";
   const hasCard = takesPlaces || featured.place !== undefined || featured.route !== undefined;
+
+  function openMarker(markerId: string) {
+    const place = all.find(({ id }) => id === markerId);
+    if (place) liftAboveSheet(place);
+    setPressedId(markerId);
+  }
 
   function beginSpot(place: LatLng) {
     session.haptics.knock();
@@ -47,14 +53,14 @@ export function MapScreen({ route: { params } }: ScreenProps<"Map">) {
   const takePlace = measured ? (place: LatLng) => measure([...measured, place]) : beginSpot;
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} onLayout={onLayout}>
       <SpotMap
         camera={camera}
         featuredPlace={draft ?? pressed ?? featured.place}
         featuredRouteId={featured.route?.id}
         measured={measured}
         onMoved={onMoved}
-        onPressMarker={setPressedId}
+        onPressMarker={openMarker}
         onPressLine={(routeId) => setMode({ name: "showing", routeId })}
         onPressPlace={takesPlaces ? takePlace : undefined}
         onLongPress={takePlace}

@@ -6,6 +6,8 @@ import { KeyboardAvoidingView, Pressable, StyleSheet, View, type StyleProp, type
 import { Modal, Portal } from "react-native-paper";
 import { openOverlayCountAtom } from "@/atoms/overlays";
 
+const SEE_THROUGH = { colors: { backdrop: "rgba(11, 14, 20, 0.12)" } };
+
 /** Where overlays are drawn. While one is open, a screen reader cannot stray into the screens beneath. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const covered = useAtomValue(openOverlayCountAtom) > 0;
@@ -21,12 +23,14 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 interface Props {
   /** Called on a tap outside and on Android's back button. */
   onClose: () => void;
+  /** Barely dims the screen beneath, for an overlay that refers to something on it. */
+  seeThrough?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of Dialog and Sheet. It is open for as long as it is mounted. */
-export function Overlay({ onClose, style, children }: Props) {
+export function Overlay({ onClose, seeThrough, style, children }: Props) {
   const { t } = useTranslation();
   const setOpenCount = useSetAtom(openOverlayCountAtom);
   // A notification or a link can open another screen. The overlay then waits for its own, and keeps what was typed.
@@ -42,6 +46,7 @@ export function Overlay({ onClose, style, children }: Props) {
       <Activity mode={isShown ? "visible" : "hidden"}>
         <Modal
           visible
+          theme={seeThrough ? SEE_THROUGH : undefined}
           onDismiss={onClose}
           overlayAccessibilityLabel={t("common.dismiss")}
           style={styles.edgeToEdge}

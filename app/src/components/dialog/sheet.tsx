@@ -12,16 +12,17 @@ import { Overlay } from "./overlay";
 
 interface Props {
   title: string;
+  seeThrough?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, seeThrough, onClose, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay onClose={onClose} style={[styles.bottom, { paddingTop: top + 2 * GUTTER }]}>
+    <Overlay onClose={onClose} seeThrough={seeThrough} style={[styles.bottom, { paddingTop: top + 2 * GUTTER }]}>
       <Animated.View
         role="dialog"
         aria-label={title}
@@ -48,7 +49,12 @@ export function Sheet({ title, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   bottom: { justifyContent: "flex-end" },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+    boxShadow: "0 -2px 10px rgba(0, 0, 0, 0.35)",
+  },
   head: { paddingLeft: PANEL_INSET, paddingRight: 4, paddingVertical: 6 },
   title: { flex: 1 },
   body: { paddingHorizontal: PANEL_INSET, gap: GUTTER },

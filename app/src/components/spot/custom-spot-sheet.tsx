@@ -15,12 +15,13 @@ import { DistanceFromMe } from "./distance-from-me";
 
 interface Props {
   spot: CustomSpot;
+  seeThrough?: boolean;
   onClose: () => void;
   /** Buttons under the note. */
   children?: ReactNode;
 }
 
-export function CustomSpotSheet({ spot, onClose, children }: Props) {
+export function CustomSpotSheet({ spot, seeThrough, onClose, children }: Props) {
   const { t } = useTranslation();
   const me = usePosition();
   const remove = useRemoveCustomSpot();
@@ -41,7 +42,7 @@ export function CustomSpotSheet({ spot, onClose, children }: Props) {
     );
   }
   return (
-    <Sheet title={spot.name} onClose={onClose}>
+    <Sheet title={spot.name} seeThrough={seeThrough} onClose={onClose}>
       <Row spread>
         <CategoryLabel category="mySpot" icon={iconOf(spot)} />
         <DistanceFromMe me={me} to={spot} />

@@ -14,10 +14,10 @@ export function PlaceChooser({ places, onClose }: { places: Place[]; onClose: ()
   const picked = places.find(({ id }) => id === pickedId);
   const [first, second] = places;
 
-  if (!second) return first && <PlaceSheet place={first} onClose={onClose} />;
-  if (picked) return <PlaceSheet place={picked} onClose={() => setPickedId(undefined)} />;
+  if (!second) return first && <PlaceSheet seeThrough place={first} onClose={onClose} />;
+  if (picked) return <PlaceSheet seeThrough place={picked} onClose={() => setPickedId(undefined)} />;
   return (
-    <Sheet title={t("map.chooser", { number: places.length })} onClose={onClose}>
+    <Sheet seeThrough title={t("map.chooser", { number: places.length })} onClose={onClose}>
       <View>
         {places.map((place) => (
           <Fragment key={place.id}>

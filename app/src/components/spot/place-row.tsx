@@ -41,7 +41,11 @@ export function PlaceRow({ place, distanceM, onPress }: Props) {
         <Text variant="strong">{name}</Text>
         <Row spread>
           <CategoryLabel category={place.category} />
-          {hasDistance && <Figure variant="figureSmall" {...distanceParts(distanceM)} />}
+          {hasDistance && (
+            <View style={styles.distance}>
+              <Figure variant="figureSmall" {...distanceParts(distanceM)} />
+            </View>
+          )}
         </Row>
       </View>
     </Touchable>
@@ -52,4 +56,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },
   thumbnail: { width: 56, height: 56, borderRadius: RADIUS, alignItems: "center", justifyContent: "center" },
   texts: { flex: 1, gap: 2 },
+  distance: { marginLeft: "auto" },
 });

@@ -5,6 +5,7 @@ import { SpotSheet } from "./spot-sheet";
 
 interface Props {
   place: Place;
+  seeThrough?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }

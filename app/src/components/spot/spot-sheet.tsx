@@ -13,19 +13,20 @@ import { DistanceFromMe } from "./distance-from-me";
 
 interface Props {
   spot: Spot;
+  seeThrough?: boolean;
   onClose: () => void;
   /** Buttons under the description. */
   children?: ReactNode;
 }
 
-export function SpotSheet({ spot, onClose, children }: Props) {
+export function SpotSheet({ spot, seeThrough, onClose, children }: Props) {
   const language = useLanguage();
   const me = usePosition();
   const name = textIn(language, spot, "name");
   const description = textIn(language, spot, "description");
 
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet title={name} seeThrough={seeThrough} onClose={onClose}>
       {spot.photoUrl ? <Picture path={spot.photoUrl} alt={name} style={styles.photo} /> : null}
       <Row spread>
         <CategoryLabel category={spot.category} />

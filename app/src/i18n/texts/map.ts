@@ -130,7 +130,7 @@ export const map = defineTexts({
       clear: "Clear",
     },
     add: {
-      prompt: "Tap the place for your spot",
+      prompt: "Tap the place to save",
       shortcut: "You can also touch and hold the map at any time.",
       here: "Use my position",
       tip: "Touch and hold the map to save a spot.",

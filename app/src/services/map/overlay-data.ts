@@ -2,10 +2,8 @@ import type { LatLng } from "@machiayumi/contract";
 import type { Bounds } from "@machiayumi/contract/map/bounds";
 import type { Feature, FeatureCollection, GeoJsonProperties } from "geojson";
 import { MAX_ZOOM } from "@/constants/zoom";
+import { metresPerPoint } from "@/utils/map-scale";
 import type { MapLine, MapMarker, MapViewProps } from ".";
-
-/** At the equator and zoom 0, where 512 points go around the world. */
-const METRES_PER_POINT = 40_075_017 / 512;
 
 export const lngLatOf = ({ lat, lng }: LatLng): [number, number] => [lng, lat];
 
@@ -52,7 +50,6 @@ export function lineData(lines: readonly MapLine[]): FeatureCollection {
 
 export function meData(me: MapViewProps["me"]): FeatureCollection {
   if (!me) return collection([]);
-  const metresPerPoint = (METRES_PER_POINT * Math.cos((me.lat * Math.PI) / 180)) / 2 ** MAX_ZOOM;
   const accuracyM = Number.isFinite(me.accuracyM) ? me.accuracyM : 0;
-  return collection([point(me, { radiusAtMaxZoom: accuracyM / metresPerPoint })]);
+  return collection([point(me, { radiusAtMaxZoom: accuracyM / metresPerPoint(me.lat, MAX_ZOOM) })]);
 }

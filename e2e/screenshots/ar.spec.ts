@@ -3,7 +3,7 @@ import { openArTab, setUpAr } from "../support/ar.ts";
 import { expect, test } from "../support/fixtures.ts";
 
 test("the AR tab on first use, with two permissions refused", async ({ app }) => {
-  const { t, press, shoot } = app;
+  const { t, shoot } = app;
   await openArTab(app);
   await expect(app.text(t("ar.intro.title"))).toBeVisible();
   await shoot("ar-first-use");
@@ -13,7 +13,7 @@ test("the AR tab on first use, with two permissions refused", async ({ app }) =>
 });
 
 test("the way to an AR spot", async ({ app }) => {
-  const { t, press, control, shoot } = app;
+  const { t, control, shoot } = app;
   await openArTab(app);
   await setUpAr(app);
   await control("200 m from Cape Shionagi Lighthouse");

@@ -39,7 +39,7 @@ export const campaigns = defineTexts({
     about: "このキャンペーンについて",
     next: {
       steps: "あと{{steps}}で応募できます",
-      stamps: "スタンプあとスタンプ{{stamps}}で応募できます",
+      stamps: "スタンプあと{{stamps}}で応募できます",
       both: "あと{{steps}}とスタンプ{{stamps}}で応募できます",
       enter: "{{date}}まで応募できます",
       entered: "応募済みです",

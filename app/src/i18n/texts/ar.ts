@@ -21,7 +21,7 @@ export const ar = defineTexts({
     scan: { label: "QRコードを読み取る", hint: "案内板やポスターにあるコードです" },
     none: { title: "ARスポットは準備中です", message: "公開されると、ここに表示されます。" },
     notFetched: {
-      title: "ARスポットをまだ取得できていません",
+      title: "ARスポットを読み込めません",
       message: "インターネットにつながる場所で、もう一度お試しください。",
     },
     access: {

@@ -10,7 +10,7 @@ test.afterEach(({ database }) => undoDecisions(database));
 
 /** Takes the picture once `proof` is on the page. */
 async function shoot(office: Office, name: string, proof: string) {
-  await expect(office.text(proof)).toBeVisible();
+  await expect(office.page.getByText(proof).filter({ visible: true }).first()).toBeVisible();
   await expect(
     office.page.getByText(office.texts.common.loading).or(office.page.locator("[aria-busy=true]")),
   ).toHaveCount(0);

@@ -18,6 +18,12 @@ test("a flagged walker is excluded, and readmitted", async ({ office }) => {
   await expect(office.text("Nobody is excluded")).toBeVisible();
 });
 
+test("the home page shows today's three figures", async ({ office }) => {
+  await office.open("/");
+
+  await expect(office.page.getByRole("definition")).toHaveText(Array(3).fill(/^[1-9][\d,]+\s*$/));
+});
+
 test("the overview exports the chosen days", async ({ office }) => {
   await office.open("/");
   await office.page.getByRole("radio", { name: "7 days" }).click();

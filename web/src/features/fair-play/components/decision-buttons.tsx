@@ -22,7 +22,7 @@ export function DecisionButtons({ walker }: { walker: ReviewedWalker }) {
   const deciding = useDecideOn(walker.id);
 
   return (
-    <div className="col-span-full flex flex-wrap gap-2 border-t border-sunken pt-4">
+    <div className="col-span-full flex flex-wrap gap-2 border-t border-sunken pt-4 max-sm:*:grow">
       {decisionsFor(walker).map((decision) => (
         <ConfirmButton
           key={decision}

@@ -21,7 +21,7 @@ export function WalkerCard({ walker, recentDays }: { walker: ReviewedWalker; rec
   return (
     <article
       aria-label={nickname}
-      className="grid grid-cols-1 gap-x-8 gap-y-4 rounded-lg bg-panel p-4 sm:p-5 xl:grid-cols-[2fr_3fr]"
+      className="grid grid-cols-1 gap-x-8 gap-y-4 rounded-lg bg-panel p-4 sm:p-5 xl:grid-cols-[5fr_6fr]"
     >
       <div className="flex flex-col gap-3">
         <header className="flex items-center gap-3">

@@ -20,7 +20,7 @@ export function Counts({ counts }: { counts: Partial<Record<(typeof COUNTS)[numb
   const format = useFormat();
 
   return (
-    <dl className="grid max-w-3xl grid-cols-2 gap-4 sm:grid-cols-3">
+    <dl className="grid max-w-3xl grid-cols-2 items-end gap-4 sm:grid-cols-3">
       {COUNTS.map(
         ([name, unit]) =>
           counts[name] !== undefined && (

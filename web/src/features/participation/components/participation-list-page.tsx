@@ -36,7 +36,7 @@ export function ParticipationListPage() {
       className: "text-right max-sm:hidden xl:px-8",
       cell: ({ entryCount }) => <b className="font-figure text-lg">{format.number(entryCount)}</b>,
     },
-    { header: t("participation.status"), cell: (summary) => <StageBadges {...summary} /> },
+    { header: t("participation.status"), className: "max-sm:hidden", cell: (summary) => <StageBadges {...summary} /> },
   ];
 
   const create = (
@@ -75,7 +75,8 @@ export function ParticipationListPage() {
   );
 }
 
-function CampaignLink({ campaign }: CampaignSummary) {
+function CampaignLink(summary: CampaignSummary) {
+  const { campaign } = summary;
   const language = useLanguage();
   const format = useFormat();
 
@@ -92,6 +93,9 @@ function CampaignLink({ campaign }: CampaignSummary) {
       <span className="min-w-0 leading-snug wrap-anywhere">
         <b className="line-clamp-2">{textIn(language, campaign, "title")}</b>
         <span className="text-sm text-quiet">{format.period(campaign.startsAt, campaign.endsAt)}</span>
+        <span className="mt-1 block sm:hidden">
+          <StageBadges {...summary} />
+        </span>
       </span>
     </Link>
   );

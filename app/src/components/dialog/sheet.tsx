@@ -27,7 +27,7 @@ export function Sheet({ title, seeThrough, onClose, children }: Props) {
         role="dialog"
         aria-label={title}
         entering={SlideInDown.duration(220)}
-        style={[styles.sheet, { backgroundColor: colors.panel }]}
+        style={[styles.sheet, seeThrough && styles.low, { backgroundColor: colors.panel }]}
       >
         <Row style={styles.head}>
           <Text role="heading" variant="title" style={styles.title}>
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS,
     boxShadow: "0 -2px 10px rgba(0, 0, 0, 0.35)",
   },
+  low: { maxHeight: "73%" },
   head: { paddingLeft: PANEL_INSET, paddingRight: 4, paddingVertical: 6 },
   title: { flex: 1 },
   body: { paddingHorizontal: PANEL_INSET, gap: GUTTER },

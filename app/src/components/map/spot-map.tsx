@@ -2,7 +2,7 @@ import type { LatLng, Route } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { cityAnd } from "@/domain/map/camera";
-import { markerOf, markersOf, pathOf, type Place } from "@/domain/map/places";
+import { markerOf, markersOf, pathOf, placesAt, type Place } from "@/domain/map/places";
 import { useContent } from "@/hooks/content/use-content";
 import { usePlaces } from "@/hooks/map/use-places";
 import { usePosition } from "@/hooks/phone/use-position";
@@ -40,7 +40,7 @@ export function SpotMap({ featuredPlace, featuredRouteId, measured, ...map }: Pr
       style={StyleSheet.absoluteFill}
       limit={cityAnd([...all, ...(routes ?? []).flatMap(pathOf)])}
       markers={markersOf(shown)}
-      featuredMarker={featuredPlace && markerOf(featuredPlace)}
+      featuredMarker={featuredPlace && { ...markerOf(featuredPlace), count: placesAt(featuredPlace, shown).length }}
       lines={linesOf(routes, featuredRouteId, measured)}
     />
   );

@@ -62,6 +62,26 @@ function lineLayers({ primary, accent, panel }: Colors): OverlayLayer[] {
   ];
 }
 
+function stackBadge(source: string, panel: string, text: string): OverlayLayer[] {
+  return [
+    {
+      id: `${source}-badge`,
+      type: "circle",
+      source,
+      filter: IS_STACK,
+      paint: { ...disc(10, text, panel, 1.5), "circle-translate": STACK_BADGE_OFFSET },
+    },
+    {
+      id: `${source}-badge-count`,
+      type: "symbol",
+      source,
+      filter: IS_STACK,
+      layout: countText(12),
+      paint: { ...boldIn(panel), "text-translate": STACK_BADGE_OFFSET },
+    },
+  ];
+}
+
 function markerLayers({ primary, onPrimary, panel, text }: Colors): OverlayLayer[] {
   const source = "markers";
   return [
@@ -75,21 +95,7 @@ function markerLayers({ primary, onPrimary, panel, text }: Colors): OverlayLayer
       paint: boldIn(onPrimary),
     },
     { id: "pin", type: "symbol", source, filter: IS_PIN, layout: pinImage(1) },
-    {
-      id: "stack-badge",
-      type: "circle",
-      source,
-      filter: IS_STACK,
-      paint: { ...disc(10, text, panel, 1.5), "circle-translate": STACK_BADGE_OFFSET },
-    },
-    {
-      id: "stack-count",
-      type: "symbol",
-      source,
-      filter: IS_STACK,
-      layout: countText(12),
-      paint: { ...boldIn(panel), "text-translate": STACK_BADGE_OFFSET },
-    },
+    ...stackBadge(source, panel, text),
   ];
 }
 
@@ -97,6 +103,7 @@ function featuredLayers({ panel, text }: Colors): OverlayLayer[] {
   return [
     { id: "featured-ring", type: "circle", source: "featured", paint: disc(PIN_SIZE * 0.6, panel, text, 3) },
     { id: "featured-pin", type: "symbol", source: "featured", layout: pinImage(1.25) },
+    ...stackBadge("featured", panel, text),
   ];
 }
 

@@ -1,18 +1,19 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from "./colors";
 import { RADIUS } from "./layout";
 import { FONTS } from "./typography";
 
 export type PaperTheme = MD3Theme & { palette: Colors };
 
-function paperTheme(base: MD3Theme, palette: Colors): PaperTheme {
+function paperTheme(palette: Colors, { dark }: { dark: boolean }): PaperTheme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     palette,
     roundness: RADIUS,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: "400", letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       background: palette.ground,
@@ -29,6 +30,6 @@ function paperTheme(base: MD3Theme, palette: Colors): PaperTheme {
 }
 
 export const PAPER_THEMES = {
-  light: paperTheme(MD3LightTheme, LIGHT_COLORS),
-  dark: paperTheme(MD3DarkTheme, DARK_COLORS),
+  light: paperTheme(LIGHT_COLORS, { dark: false }),
+  dark: paperTheme(DARK_COLORS, { dark: true }),
 };

@@ -1,6 +1,11 @@
 import { type Kysely, sql } from "kysely";
 
 export async function up(database: Kysely<unknown>): Promise<void> {
+  await createTables(database);
+  await createFunctions(database);
+}
+
+async function createTables(database: Kysely<unknown>): Promise<void> {
   await sql`
     -- Everything about a walker references this row with ON DELETE CASCADE.
     create table walkers (
@@ -69,5 +74,71 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       dismissed_at timestamptz,
       primary key (walker_id, reason, date)
     );
+  `.execute(database);
+}
+
+/** The busiest calls are functions, which take one round trip and which PostgreSQL plans only once. */
+async function createFunctions(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    -- Null for a walker who takes no rank in the period.
+    create function find_contender(walker uuid, kind text, first_day date, out contender json)
+    language plpgsql stable as $$
+    begin
+      if kind = 'day' then
+        select json_build_object('nickname', nickname, 'steps', steps) into contender
+        from walkers join daily_steps on walker_id = id
+        where id = walker and date = first_day and is_ranked and steps > 0;
+      else
+        select json_build_object('nickname', nickname, 'steps', steps) into contender
+        from walkers join period_totals on walker_id = id
+        where id = walker and starts_on = first_day and period = kind and is_ranked and steps > 0;
+      end if;
+    end $$;
+
+    create function walker_profile(walker uuid, out profile json) language plpgsql stable as $$
+    begin
+      select json_build_object(
+        'nickname', nickname,
+        'rankingOptOut', ranking_opt_out,
+        'language', language,
+        'hasPushAddress', exists (select from push_addresses where walker_id = walker)
+      ) into profile from walkers where id = walker;
+    end $$;
+
+    -- Both writes give null for an unknown walker. They lock the walker's row first, to take turns with a deletion.
+
+    create function raise_day(walker uuid, day date, new_steps integer, new_source text, out kept_steps integer)
+    language plpgsql as $$
+    begin
+      insert into daily_steps as stored (walker_id, date, steps, source)
+      select id, day, new_steps, new_source from walkers where id = walker for key share
+      on conflict (walker_id, date) do update
+        set steps = greatest(stored.steps, new_steps),
+            source = case when new_steps > stored.steps then new_source else stored.source end
+      returning steps into kept_steps;
+    end $$;
+
+    create function save_profile(walker uuid, upload jsonb) returns json language plpgsql as $$
+    declare
+      new_nickname text := upload ->> 'nickname';
+      push jsonb := upload -> 'push';
+    begin
+      update walkers
+      set nickname = case when new_nickname = any(barred_nicknames) then nickname else new_nickname end,
+          ranking_opt_out = (upload -> 'rankingOptOut')::boolean,
+          language = upload ->> 'language'
+      where id = walker;
+      if not found then return null; end if;
+
+      if upload ? 'push' then
+        delete from push_addresses where walker_id = walker and token is distinct from push ->> 'token';
+      end if;
+      if push ? 'token' then
+        -- A token can outlive a reinstall that made a new walker. Moving it spares that phone every notice twice.
+        insert into push_addresses (token, platform, walker_id) values (push ->> 'token', push ->> 'platform', walker)
+        on conflict (token) do update set platform = excluded.platform, walker_id = walker;
+      end if;
+      return walker_profile(walker);
+    end $$;
   `.execute(database);
 }

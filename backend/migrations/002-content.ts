@@ -28,7 +28,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       width integer not null,
       height integer not null,
       bytes bytea not null,
-      created_at timestamptz not null
+      uploaded_at timestamptz not null,
+      was_used boolean not null default false
     );
     -- Pictures are compressed already.
     alter table images alter bytes set storage external;

@@ -1,7 +1,9 @@
 import { type ContentItems, type ContentKind, contentSchemas } from "@machiayumi/contract";
+import { imageOf } from "@machiayumi/contract/admin/content";
 import { sql } from "kysely";
 import { type Database, withLock } from "../database/database.ts";
 import { adminProblem } from "../http/problem.ts";
+import { markImagesUsed } from "../images/usage.ts";
 import { findContent, selectContent, type StoredContent } from "./queries.ts";
 import type { ContentStatus } from "./tables.ts";
 
@@ -48,7 +50,11 @@ export async function saveManyContent<Kind extends ContentKind>(
           version = stored.version + 1, revision = excluded.revision, updated_at = excluded.updated_at
       where stored.item - 'updatedAt' <> excluded.item - 'updatedAt' or stored.status <> ${newStatus}
   `;
-  await withContentLock(database, (transaction) => upsert.execute(transaction));
+  const imagePaths = writes.flatMap(({ item }) => imageOf(item) ?? []);
+  await withContentLock(database, async (transaction) => {
+    await upsert.execute(transaction);
+    await markImagesUsed(transaction, imagePaths);
+  });
 }
 
 /** `expectedVersion` is the version that the editor saw, or 0 for a new item. Leave it out to overwrite. */

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
+import { CamelCasePlugin, Kysely, PostgresDialect, type RawBuilder, sql } from "kysely";
 import pg from "pg";
 
 /** Each domain adds its tables to this interface in its own tables.ts. Names are camelCase here and snake_case in SQL. */
@@ -57,6 +57,13 @@ export function withLock<Result>(
     await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);
     return work(transaction);
   });
+}
+
+/** Calls one of the functions that the migrations define. */
+export async function callFunction<Result>(database: Database, call: RawBuilder<Result>): Promise<Result> {
+  const [row] = (await sql<{ result: Result }>`select ${call} as result`.execute(database)).rows;
+  if (!row) throw new Error("A function call gave no row.");
+  return row.result;
 }
 
 export async function pingDatabase(database: Database): Promise<void> {

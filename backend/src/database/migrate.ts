@@ -13,7 +13,6 @@ export async function migrate(database: Database, lastName?: string): Promise<vo
   const migrator = new Migrator({
     db: database.withoutPlugins(),
     provider: new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_FOLDER }),
-    allowUnorderedMigrations: true,
   });
   const { error } = await (lastName ? migrator.migrateTo(lastName) : migrator.migrateToLatest());
   if (error) throw new Error("The database could not be migrated.", { cause: error });

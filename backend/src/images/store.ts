@@ -6,10 +6,11 @@ import { prepareImage } from "./prepare-image.ts";
 export async function saveImage(database: Database, upload: Uint8Array, now: number) {
   const { extension, ...image } = await prepareImage(upload);
   const path = `/images/${hash("sha256", image.bytes).slice(0, 32)}.${extension}`;
+  const uploadedAt = new Date(now);
   await database
     .insertInto("images")
-    .values({ ...image, path, createdAt: new Date(now) })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ ...image, path, uploadedAt })
+    .onConflict((conflict) => conflict.column("path").doUpdateSet({ uploadedAt }))
     .execute();
   return { path, width: image.width, height: image.height };
 }

@@ -1,3 +1,5 @@
+import type { Generated } from "kysely";
+
 export interface Image {
   contentType: string;
   width: number;
@@ -7,7 +9,12 @@ export interface Image {
 
 declare module "../database/database.ts" {
   interface Tables {
-    /** `path` is what content refers to: /images/<hash>.<extension>. */
-    images: Image & { path: string; createdAt: Date };
+    images: Image & {
+      /** What content refers to: /images/<hash>.<extension>. */
+      path: string;
+      uploadedAt: Date;
+      /** An item has named it at some time. */
+      wasUsed: Generated<boolean>;
+    };
   }
 }

@@ -1,19 +1,20 @@
 import type { FastifyBaseLogger } from "fastify";
 import { PgBoss } from "pg-boss";
 import { sweepSignIns } from "../editors/jobs.ts";
+import { sweepImages } from "../images/jobs.ts";
 import { recountOpenDays, recountRecentDays } from "../overview/jobs.ts";
 import { eraseEntryDetails } from "../participation/erasure.ts";
 import type { ServerParts } from "../parts.ts";
 import { pushNotices } from "../push/job.ts";
-import { forgetDeletedWalkers } from "../walkers/enrolment.ts";
-import { type Job, recurringJob } from "./job.ts";
+import { sweepDeletedWalkers } from "../walkers/jobs.ts";
+import type { Job } from "./job.ts";
 
-const HOURLY = "0 * * * *";
 const STOP_TIMEOUT_MS = 10_000;
 const POOL_SIZE = 3;
 
 const JOBS: Job[] = [
-  recurringJob("forget-deleted-walkers", HOURLY, ({ database, clock }) => forgetDeletedWalkers(database, clock.now())),
+  sweepDeletedWalkers,
+  sweepImages,
   sweepSignIns,
   pushNotices,
   eraseEntryDetails,

@@ -16,7 +16,7 @@ export function isInForce({ item, status }: Candidate, now: number): boolean {
   return status === "published" && !isOver;
 }
 
-/** Pictures are never deleted, so one that exists now always will. */
+/** Call it after the write, which keeps the picture from being swept away. */
 export async function checkImage(database: Database, item: ContentItems[ContentKind]): Promise<void> {
   const path = imageOf(item);
   if (path === undefined) return;

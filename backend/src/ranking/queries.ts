@@ -1,15 +1,13 @@
 import { type CityDate, type Period, RANKING_LIST_LENGTH } from "@machiayumi/contract";
 import { sql } from "kysely";
-import type { Database } from "../database/database.ts";
-import type { Board, Contender } from "./standings.ts";
+import { callFunction, type Database } from "../database/database.ts";
+import { type Board, type Contender, createBoard } from "./standings.ts";
 
 /** The walker's total at this moment. Undefined when they take no rank. */
 export async function findContender(database: Database, walkerId: string, period: Period, from: CityDate) {
-  const { rows } = await sql<{ rankedAs: string | null; total: number | null }>`
-    select ranked_as, total from find_contender(${walkerId}, ${period}, ${from})
-  `.execute(database);
-  const [found] = rows;
-  return found?.rankedAs && found.total ? { walkerId, nickname: found.rankedAs, steps: found.total } : undefined;
+  const call = sql<Omit<Contender, "walkerId"> | null>`find_contender(${walkerId}, ${period}, ${from})`;
+  const found = await callFunction(database, call);
+  return found ? { walkerId, ...found } : undefined;
 }
 
 function unpackScores(base64: string): Int32Array {
@@ -49,6 +47,6 @@ export function readBoard(database: Database, period: Period, from: CityDate): P
         order by steps desc, walker_id
         limit ${leaderCount}
       `.execute(snapshot);
-      return { scores, leaders: leaders.rows };
+      return createBoard(scores, leaders.rows);
     });
 }

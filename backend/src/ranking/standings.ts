@@ -6,10 +6,13 @@ export interface Contender {
   steps: number;
 }
 
-/** A period's ranked walkers at one moment. Both lists start with the highest total. */
+/** A period's ranked walkers at one moment. Each list starts with the highest total. */
 export interface Board {
   scores: Int32Array;
   leaders: Contender[];
+  leaderIds: Set<string>;
+  /** The list as it looks to all who are not on it, who are nearly all the callers. */
+  commonList: RankingEntry[];
 }
 
 /** A binary search. */
@@ -24,12 +27,16 @@ function countAbove(scores: Int32Array, steps: number): number {
   return low;
 }
 
-function toEntries(sorted: Contender[], callerId: string): RankingEntry[] {
+function toList(sorted: Contender[], callerId?: string): RankingEntry[] {
   let rank = 0;
-  return sorted.map(({ walkerId, nickname, steps }, index) => {
+  return sorted.slice(0, RANKING_LIST_LENGTH).map(({ walkerId, nickname, steps }, index) => {
     if (steps !== sorted[index - 1]?.steps) rank = index + 1;
     return { rank, nickname, steps, isMe: walkerId === callerId };
   });
+}
+
+export function createBoard(scores: Int32Array, leaders: Contender[]): Board {
+  return { scores, leaders, leaderIds: new Set(leaders.map(({ walkerId }) => walkerId)), commonList: toList(leaders) };
 }
 
 /**
@@ -39,21 +46,22 @@ function toEntries(sorted: Contender[], callerId: string): RankingEntry[] {
  * board is never one of those, and the board need not know whose scores it holds.
  */
 export function standingsFor(
-  { scores, leaders }: Board,
+  { scores, leaders, leaderIds, commonList }: Board,
   callerId: string,
   caller: Contender | undefined,
 ): Pick<Ranking, "entries" | "walkerCount" | "stepsToNextRank"> {
-  const others = leaders.filter(({ walkerId }) => walkerId !== callerId);
+  const wasLeader = leaderIds.has(callerId);
+  const others = wasLeader ? leaders.filter(({ walkerId }) => walkerId !== callerId) : leaders;
+  const listOfOthers = wasLeader ? toList(others) : commonList;
   const unlistedCount = scores.length - leaders.length;
-  if (!caller) {
-    const entries = toEntries(others.slice(0, RANKING_LIST_LENGTH), callerId);
-    return { entries, walkerCount: others.length + unlistedCount, stepsToNextRank: null };
-  }
+  if (!caller) return { entries: listOfOthers, walkerCount: others.length + unlistedCount, stepsToNextRank: null };
 
   const aheadCount = countAbove(scores, caller.steps);
   const rank = aheadCount + 1;
-  const entries = toEntries(others.toSpliced(aheadCount, 0, caller).slice(0, RANKING_LIST_LENGTH), callerId);
-  if (rank > RANKING_LIST_LENGTH) entries.push({ rank, nickname: caller.nickname, steps: caller.steps, isMe: true });
+  const entries =
+    rank > RANKING_LIST_LENGTH
+      ? [...listOfOthers, { rank, nickname: caller.nickname, steps: caller.steps, isMe: true }]
+      : toList(others.toSpliced(aheadCount, 0, caller), callerId);
 
   const nextScore = scores[aheadCount - 1];
   return {

@@ -2,7 +2,7 @@ import { cityDateOf, type DaySteps, daysBetween, MAX_DAILY_STEPS, MAX_UPLOAD_AGE
 import type { Database } from "../database/database.ts";
 import { problem } from "../http/problem.ts";
 import { flagIfWeekIsHeavy, flagOverDailyLimit } from "../review/flags.ts";
-import { writeAsWalker } from "../walkers/enrolment.ts";
+import { writeInOneStatement } from "../walkers/enrolment.ts";
 import { raiseDay, type WalkerDay } from "./queries.ts";
 
 /** Applies the rules for one uploaded day, and returns the day as it is now stored. */
@@ -17,12 +17,7 @@ export async function recordSteps(database: Database, day: WalkerDay, now: numbe
     throw problem("too_many_steps", `A day can have up to ${MAX_DAILY_STEPS} steps.`);
   }
 
-  // One statement does it for a known walker. Only a first write needs the transaction.
-  const steps =
-    (await raiseDay(database, day)) ??
-    (await writeAsWalker(database, day.walkerId, now, (transaction) => raiseDay(transaction, day)));
-  if (steps === null) throw new Error("The walker is missing inside their own write.");
-
+  const steps = await writeInOneStatement(database, day.walkerId, now, (connection) => raiseDay(connection, day));
   await flagIfWeekIsHeavy(database, day, now);
   return { date: day.date, steps };
 }

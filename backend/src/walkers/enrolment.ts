@@ -31,6 +31,21 @@ export function writeAsWalker<Result>(
   });
 }
 
+/**
+ * The quick way, for a write that is one statement, locks the walker's row and gives null when there is none.
+ * Only a walker's first write then needs a transaction.
+ */
+export async function writeInOneStatement<Result>(
+  database: Database,
+  walkerId: string,
+  now: number,
+  write: (connection: Database) => Promise<Result | null>,
+): Promise<Result> {
+  const result = (await write(database)) ?? (await writeAsWalker(database, walkerId, now, write));
+  if (result === null) throw new Error("The walker is missing inside their own write.");
+  return result;
+}
+
 /** Also marks an unknown walker as deleted, since their first write may be the one that arrives late. */
 export function deleteWalker(database: Database, walkerId: string, now: number): Promise<void> {
   return withLock(database, lockName(walkerId), async (transaction) => {

@@ -1,15 +1,14 @@
-import { deviceRecordSchema, type Profile, profileUploadSchema, savedProfileSchema } from "@machiayumi/contract";
+import { deviceRecordSchema, profileUploadSchema, savedProfileSchema } from "@machiayumi/contract";
 import { z } from "zod";
-import { listProgress } from "../campaigns/queries.ts";
 import { assertOwnDevice } from "../http/bearer.ts";
 import { problemResponses } from "../http/openapi.ts";
+import { problem } from "../http/problem.ts";
 import type { Routes } from "../parts.ts";
-import { listDays } from "../steps/queries.ts";
 import { deleteWalker } from "./enrolment.ts";
-import { readProfile, saveProfile } from "./profile.ts";
+import { readDeviceRecord, saveProfile, type StoredProfile } from "./profile.ts";
 
 export const deviceRoutes: Routes = async (server, { database, clock, settings }) => {
-  const toReply = ({ hasPushAddress, ...profile }: Profile & { hasPushAddress: boolean }) => ({
+  const toReply = ({ hasPushAddress, ...profile }: StoredProfile) => ({
     ...profile,
     serverPushes: hasPushAddress && settings.pushGatewayUrl !== undefined,
   });
@@ -35,11 +34,8 @@ export const deviceRoutes: Routes = async (server, { database, clock, settings }
       },
     },
     async ({ walkerId }) => {
-      const [profile, days, campaigns] = await Promise.all([
-        readProfile(database, walkerId),
-        listDays(database, walkerId),
-        listProgress(database, walkerId),
-      ]);
+      const { profile, days, campaigns } = await readDeviceRecord(database, walkerId);
+      if (!profile) throw problem("unknown_walker", "The server holds nothing for this device.");
       return { ...toReply(profile), days, campaigns };
     },
   );

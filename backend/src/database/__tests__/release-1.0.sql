@@ -9,7 +9,7 @@ insert into daily_steps select id, '2027-03-09', 8000, 'health' from walkers;
 insert into daily_steps select id, '2027-03-10', 3000, 'motion' from walkers;
 insert into review_flags select id, 'over_daily_limit', '2027-03-08', 120000, '2027-03-08T12:00Z' from walkers;
 
-insert into images values ('/images/0a1b.jpg', 'image/jpeg', 1, 1, '\xffd8ffd9', '2027-02-01T00:00Z');
+insert into images values ('/images/0a1b.jpg', 'image/jpeg', 1, 1, '\xffd8ffd9', '2027-02-01T00:00Z', true);
 insert into content_revisions default values;
 insert into content_items (kind, id, item, status, visible_from, revision, updated_at)
 select kind, item ->> 'id', item, 'published', (item ->> 'publishedAt')::timestamptz, 1, '2027-02-01T00:00Z'

@@ -11,13 +11,17 @@ import { connectDatabase } from "../database.ts";
 import { migrate } from "../migrate.ts";
 
 describe("a filled database of release 1.0, once migrated,", () => {
-  let phone;
+  let phone, emptyTables;
 
   beforeAll(async () => {
     const { url, drop } = await createThrowAwayDatabase();
     const database = connectDatabase(url);
     await migrate(database, "007-push");
     await sql.raw(await readFile(new URL("release-1.0.sql", import.meta.url), "utf8")).execute(database);
+    emptyTables = await sql`
+      select tablename from pg_tables
+      where schemaname = 'public' and pg_relation_size(format('%I.%I', schemaname, tablename)) = 0
+    `.execute(database);
 
     await migrate(database);
 
@@ -26,6 +30,10 @@ describe("a filled database of release 1.0, once migrated,", () => {
     const server = await buildServer({ database, settings, log, clock: createTestClock() });
     phone = newPhone({ server }, "11111111-1111-4111-8111-111111111111");
     return () => database.destroy().then(drop);
+  });
+
+  it("started with a row in every table", () => {
+    expect(emptyTables.rows).toEqual([]);
   });
 
   it("knows its walker, with their days, stamp and entry", async () => {

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
-import { standingsFor } from "../standings.ts";
+import { createBoard, standingsFor } from "../standings.ts";
 
 const contender = (walkerId, steps) => (steps > 0 ? { walkerId, nickname: walkerId, steps } : undefined);
 
@@ -8,7 +8,8 @@ function boardOf(otherTotals, callerSteps) {
   const sorted = [...otherTotals.map((steps, index) => contender(`w${index}`, steps)), contender("me", callerSteps)]
     .filter(Boolean)
     .sort((a, b) => b.steps - a.steps);
-  return { scores: Int32Array.from(sorted, ({ steps }) => steps), leaders: sorted.slice(0, 101) };
+  const scores = Int32Array.from(sorted, ({ steps }) => steps);
+  return createBoard(scores, sorted.slice(0, 101));
 }
 
 const otherTotals = (maxLength) => fc.array(fc.nat(60), { maxLength, size: "max" });

@@ -5,10 +5,9 @@ import { setUpBackend } from "../../test/backend.ts";
 import { TODAY } from "../../test/clock.ts";
 import { refusalOf } from "../../test/replies.ts";
 import { addWalker, newPhone } from "../../test/walkers.ts";
-import { listDays } from "../queries.ts";
 
 const backend = setUpBackend();
-const storedDays = ({ walkerId }) => listDays(backend.database, walkerId);
+const storedDays = async (phone) => (await phone.get("/device")).json().days;
 
 describe("PUT /steps/{date}", () => {
   it("makes a walker of an unknown device and stores the day", async () => {

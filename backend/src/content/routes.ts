@@ -1,15 +1,19 @@
+import { promisify } from "node:util";
+import zlib from "node:zlib";
 import { type ContentReply, contentReplySchema } from "@machiayumi/contract";
 import { z } from "zod";
 import { problemResponses } from "../http/openapi.ts";
 import type { Routes } from "../parts.ts";
 import { currentCursor, findPosition } from "./cursor.ts";
-import { noChanges, readChanges } from "./feed.ts";
-import { createFullReplyCache } from "./full-reply.ts";
+import { noChanges } from "./feed.ts";
+import { createReplyCache } from "./reply-cache.ts";
+
+const gunzip = promisify(zlib.gunzip);
 
 const querySchema = z.object({ since: z.string().optional().describe("The `cursor` of the last reply.") });
 
 export const contentRoutes: Routes = async (server, { database, clock }) => {
-  const fullReply = createFullReplyCache(database);
+  const gzippedReply = createReplyCache(database);
 
   server.get<{ Querystring: z.infer<typeof querySchema>; Reply: ContentReply | Buffer }>(
     "/content",
@@ -26,13 +30,10 @@ export const contentRoutes: Routes = async (server, { database, clock }) => {
       const cursor = await currentCursor(database, now);
       if (since === cursor) return noChanges(cursor);
 
-      const position = await findPosition(database, since);
-      if (position) return readChanges(database, position, cursor, now);
-
-      const { json, gzipped } = await fullReply(cursor, now);
+      const gzipped = await gzippedReply(await findPosition(database, since), cursor, now);
       const acceptsGzip = request.headers["accept-encoding"]?.split(/\s*,\s*/).includes("gzip");
       void reply.type("application/json; charset=utf-8").header("vary", "accept-encoding");
-      return acceptsGzip ? reply.header("content-encoding", "gzip").send(gzipped) : json;
+      return acceptsGzip ? reply.header("content-encoding", "gzip").send(gzipped) : gunzip(gzipped);
     },
   );
 };

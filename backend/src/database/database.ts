@@ -59,7 +59,7 @@ export function withLock<Result>(
   });
 }
 
-/** Calls one of the functions that the migrations define. */
+/** Calls an SQL function. Ours are defined in the migrations. */
 export async function callFunction<Result>(database: Database, call: RawBuilder<Result>): Promise<Result> {
   const [row] = (await sql<{ result: Result }>`select ${call} as result`.execute(database)).rows;
   if (!row) throw new Error("A function call gave no row.");

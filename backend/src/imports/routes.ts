@@ -1,4 +1,4 @@
-import { isPlainText } from "@machiayumi/contract";
+import { isPlainText, MINUTE_MS } from "@machiayumi/contract";
 import {
   BYTES_PER_MB,
   IMPORT_LIMITS,
@@ -6,13 +6,15 @@ import {
   routePreviewOptionsSchema,
   spotImportOptionsSchema,
 } from "@machiayumi/contract/admin/imports";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import { Piscina } from "piscina";
 import { z } from "zod";
 import { acceptFileBodies } from "../admin/file-bodies.ts";
+import { ProblemError } from "../http/problem.ts";
 import type { Routes } from "../parts.ts";
-import { importRoute, previewRoute } from "./lines/import-route.ts";
-import { readDrawing } from "./lines/read-drawing.ts";
-import { importSpots, previewSpots } from "./spots/import-spots.ts";
-import { readSpotList } from "./spots/read-spot-list.ts";
+import type { ImportAnswer, ImportOrder, ImportTask } from "./worker.ts";
+
+type UploadRequest = Pick<FastifyRequest, "editor"> & { body: Buffer; query: { fileName: string } };
 
 const jsonText = z.string().transform((text, context): unknown => {
   try {
@@ -32,24 +34,42 @@ function upload<Options>(options: z.ZodType<Options>) {
   };
 }
 
-export const importRoutes: Routes = async (server, { database, clock }) => {
+export const importRoutes: Routes = async (server, { settings, clock }) => {
   acceptFileBodies(server);
 
-  server.post("/imports/spots/preview", upload(spotImportOptionsSchema), async ({ body, query }) => {
-    const list = await readSpotList({ name: query.fileName, bytes: body }, query.options);
-    return previewSpots(database, list, query.options, clock.now());
+  // A large file takes seconds, for which every walker's call would wait on the main thread.
+  const thread = new Piscina<ImportTask, ImportAnswer>({
+    filename: new URL("worker.ts", import.meta.url).href,
+    name: "runTask",
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 2 * MINUTE_MS,
+    // Leaves the thread's event loop running between tasks, so that its connection can finish closing.
+    atomics: "disabled",
   });
+  server.addHook("onClose", () => thread.destroy());
 
-  server.post("/imports/spots", upload(spotImportOptionsSchema), async ({ body, query, editor }) => {
-    const list = await readSpotList({ name: query.fileName, bytes: body }, query.options);
-    return importSpots(database, { editor, now: clock.now() }, list, query.options);
-  });
+  async function answer({ editor, body, query }: UploadRequest, reply: FastifyReply, order: ImportOrder) {
+    const { databaseUrl } = settings;
+    const actor = { editor, now: clock.now() };
+    const result = await thread.run({ ...order, databaseUrl, actor, fileName: query.fileName, upload: body });
+    if ("problem" in result) throw new ProblemError(result.problem);
+    return reply.type("application/json").send(result.json);
+  }
 
-  server.post("/imports/route/preview", upload(routePreviewOptionsSchema), async ({ body, query }) =>
-    previewRoute(database, readDrawing(body), query.fileName, query.options.lines),
+  server.post("/imports/spots/preview", upload(spotImportOptionsSchema), (request, reply) =>
+    answer(request, reply, { action: "previewSpots", options: request.query.options }),
   );
 
-  server.post("/imports/route", upload(routeImportOptionsSchema), async ({ body, query, editor }) =>
-    importRoute(database, { editor, now: clock.now() }, readDrawing(body), query.options),
+  server.post("/imports/spots", upload(spotImportOptionsSchema), (request, reply) =>
+    answer(request, reply, { action: "importSpots", options: request.query.options }),
+  );
+
+  server.post("/imports/route/preview", upload(routePreviewOptionsSchema), (request, reply) =>
+    answer(request, reply, { action: "previewRoute", options: request.query.options }),
+  );
+
+  server.post("/imports/route", upload(routeImportOptionsSchema), (request, reply) =>
+    answer(request, reply, { action: "importRoute", options: request.query.options }),
   );
 };

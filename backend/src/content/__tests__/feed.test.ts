@@ -70,6 +70,17 @@ describe("GET /content?since=", () => {
     expect(await content(cursor)).toMatchObject({ full: false, spots: [{ id: "s2" }], notices: [] });
   });
 
+  it("gives phones that last asked at different times each their own changes", async () => {
+    await addContent(backend, "routes");
+    const earlier = await content();
+    await addContent(backend, "spots", { id: "s1" });
+    const later = await content();
+    await addContent(backend, "spots", { id: "s2" });
+
+    expect(idsOf((await content(later.cursor)).spots)).toEqual(["s2"]);
+    expect(idsOf((await content(earlier.cursor)).spots)).toEqual(["s1", "s2"]);
+  });
+
   it("names a withdrawn item as removed", async () => {
     await addContent(backend, "routes", { id: "r1" });
     const { cursor } = await content();

@@ -56,6 +56,18 @@ describe("a newer copy of a list", () => {
     expect(await spots()).toHaveLength(3);
   });
 
+  it("is known when it is only an extract", async () => {
+    await importRows([`${PARK}桜の名所`], { fileName: "changes.csv" });
+    expect(await spots()).toHaveLength(3);
+  });
+
+  it("is known when it has more than doubled and been renumbered", async () => {
+    const added = ["駅", "港", "寺", "橋"].map((name, index) => `${index + 1},${name},33.05,130.4${index},`);
+    const renumbered = [HALL, LIBRARY, PARK].map((line) => `1${line}`);
+    await importRows([...added, ...renumbered], { fileName: "2028.csv" });
+    expect(await spots()).toHaveLength(7);
+  });
+
   it("corrects a category that was chosen wrongly", async () => {
     await importRows([HALL, LIBRARY, PARK], { category: "tourism" });
     expect((await spots()).map(({ category }) => category)).toEqual(["tourism", "tourism", "tourism"]);

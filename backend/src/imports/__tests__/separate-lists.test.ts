@@ -56,6 +56,20 @@ describe("another list overwrites nothing", () => {
       { fileName: "shops.csv" },
     ],
     ["one row of three", [HALL, LIBRARY, PARK], [`${HALL}避難所`, "2,学校,33.021,130.42,", "3,寺,33.05,130.45,"], {}],
+    ["half its rows, and an id with a neighbour", [HALL, LIBRARY], [HALL, "2,児童館,33.021,130.42,"], {}],
+    ["all its rows, under ids of its own", [HALL, LIBRARY, PARK], ["1,公園,33.03,130.43,遊具あり"], {}],
+    [
+      "half its rows, and has no ids",
+      [",市役所,33.01,130.41,", ",図書館,33.02,130.42,"],
+      [",市役所,33.01,130.41,AEDあり", ",駅,33.05,130.45,AEDあり"],
+      { fileName: "aed.csv" },
+    ],
+    [
+      "most of its rows, in another category and under ids of its own",
+      [HALL, LIBRARY, PARK],
+      ["1,公園,33.03,130.43,桜の名所", "2,市役所,33.01,130.41,展望室", "3,灯台,33.05,130.45,"],
+      { category: "tourism" },
+    ],
     ["all its rows, in another category", [HALL, LIBRARY, PARK], [`${PARK}桜の名所`], { category: "tourism" }],
   ])("though it shares %s", async (_shared, first, second, options) => {
     await importRows(first);

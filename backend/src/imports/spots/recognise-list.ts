@@ -5,6 +5,7 @@ import type { ListSource, StoredList } from "./list-store.ts";
 const ROUGH_DECIMALS = 4;
 /** Lists this long do not share half of their names by chance, wherever they put them. */
 const LONG_LIST_ROWS = 10;
+const NEARLY_ALL = 0.9;
 
 function nameAndPlace(traits: Traits): string {
   return `${gridCell(traits, ROUGH_DECIMALS)} ${traits.name}`;
@@ -29,26 +30,61 @@ function sharedRowCounter(incoming: Traits[], fileName: string) {
     return list.fileName === fileName || areNamedAlike(later, earlier);
   }
 
-  return (list: StoredList) =>
-    traitsOf(list.entries).filter(
-      (row) => namesAndPlaces.has(nameAndPlace(row)) || wasMoved(row, list) || wasRenamed(row, list),
-    ).length;
+  return (list: StoredList, earlierRows: Traits[]) =>
+    earlierRows.filter((row) => namesAndPlaces.has(nameAndPlace(row)) || wasMoved(row, list) || wasRenamed(row, list))
+      .length;
 }
 
-/**
- * The earlier list that a file is a newer copy of, judged by the places that they share. With the same columns and
- * category, half of the shorter is enough. Otherwise it takes most of the longer, because lists of different things,
- * such as facilities and shelters, have many places in common.
- */
+const rowsWithIds = (rows: Traits[]) => rows.filter(({ id }) => id !== "");
+
+/** True when the file gives none of the earlier rows' ids to another place. Undefined when either has no ids. */
+function keepsIds(earlierRows: Traits[], laterRows: Traits[]): boolean | undefined {
+  const earlierById = new Map(rowsWithIds(earlierRows).map((row) => [row.id, row]));
+  const numbered = rowsWithIds(laterRows);
+  if (earlierById.size === 0 || numbered.length === 0) return undefined;
+  return numbered.every((later) => {
+    const earlier = earlierById.get(later.id);
+    return !earlier || areNamedAlike(earlier, later);
+  });
+}
+
+interface Overlap {
+  shared: number;
+  listLength: number;
+  fileLength: number;
+  hasSameCategory: boolean;
+  hasSameColumns: boolean;
+  /** By its row ids or, when there are none, by its file name. */
+  continuesList: boolean;
+}
+
+/** Different lists, such as facilities and shelters, have many places in common, so sharing some is not enough. */
+function isCopy({ shared, listLength, fileLength, hasSameCategory, hasSameColumns, continuesList }: Overlap): boolean {
+  const longer = Math.max(listLength, fileLength);
+  if (!hasSameCategory && !continuesList) return shared >= longer * NEARLY_ALL;
+  if (shared > longer / 2) return true;
+
+  const hasGrown = shared >= listLength * NEARLY_ALL;
+  const isExtractOrRevision = continuesList && shared >= Math.min(listLength, fileLength) / 2;
+  return hasSameCategory && hasSameColumns && (hasGrown || isExtractOrRevision);
+}
+
+/** The earlier list that a file is a newer copy of, judged by the places that they share. */
 export function recogniseList(lists: StoredList[], source: ListSource, incoming: Traits[]): StoredList | undefined {
   const countShared = sharedRowCounter(incoming, source.fileName);
   const candidates = lists.flatMap((list) => {
-    const shared = countShared(list);
-    const shorter = Math.min(list.entries.length, incoming.length);
-    const longer = Math.max(list.entries.length, incoming.length);
-    const isSameKind = list.category === source.category && list.headerHash === source.headerHash;
-    const sharesEnough = isSameKind ? shared >= shorter / 2 : shared > longer / 2;
-    return shared > 0 && sharesEnough ? [{ list, isSameKind, share: shared / longer }] : [];
+    const earlierRows = traitsOf(list.entries);
+    const overlap: Overlap = {
+      shared: countShared(list, earlierRows),
+      listLength: earlierRows.length,
+      fileLength: incoming.length,
+      hasSameCategory: list.category === source.category,
+      hasSameColumns: list.headerHash === source.headerHash,
+      continuesList: keepsIds(earlierRows, incoming) ?? list.fileName === source.fileName,
+    };
+    if (overlap.shared === 0 || !isCopy(overlap)) return [];
+    const share = overlap.shared / Math.max(overlap.listLength, overlap.fileLength);
+    return [{ list, share, isSameKind: overlap.hasSameCategory && overlap.hasSameColumns }];
   });
   return candidates.sort((a, b) => b.share - a.share || Number(b.isSameKind) - Number(a.isSameKind))[0]?.list;
 }

@@ -5,6 +5,7 @@ import { addRoutes, buildHttpStack } from "@machiayumi/backend/server";
 import { readSettings } from "@machiayumi/backend/settings";
 import { DAY_MS } from "@machiayumi/contract";
 import { z } from "zod";
+import { keepToOwnComputer } from "./own-computer.ts";
 import { scriptedNoticeRoutes } from "./scripted-notices.ts";
 
 const MAX_OFFSET_MS = 100 * 365 * DAY_MS;
@@ -26,6 +27,8 @@ export async function buildDevServer(databaseUrl: string) {
   const server = await buildHttpStack(parts);
   server.addHook("onClose", () => parts.database.destroy());
   await server.register(cors, { methods: ["GET", "PUT", "POST", "DELETE"], exposedHeaders: ["retry-after"] });
+  // A preview that has been given a network address, to run on a phone, calls /dev through it.
+  keepToOwnComputer(server, process.env.EXPO_PUBLIC_API_URL ? ["/admin"] : ["/admin", "/dev"]);
   await addRoutes(server, parts);
   await server.register(scriptedNoticeRoutes, parts);
 

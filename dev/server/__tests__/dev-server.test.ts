@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@machiayumi/contract";
-import { beforeAll, beforeEach, expect, it } from "vitest";
+import { beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { createThrowAwayDatabase } from "../databases.ts";
 import { buildDevServer } from "../dev-server.ts";
 
@@ -47,4 +48,22 @@ it.each(["/content", "/images/missing.jpg"])("lets the preview read the refusal 
   const reply = await server.inject({ url, headers: { origin } });
 
   expect(reply.headers["access-control-allow-origin"]).toBe("*");
+});
+
+describe("another device on the network", () => {
+  const remoteAddress = "192.0.2.7";
+
+  it("can make a walker's calls", async () => {
+    const headers = { authorization: `Bearer ${randomUUID()}` };
+
+    expect((await server.inject({ url: "/content", headers, remoteAddress })).statusCode).toBe(200);
+  });
+
+  it.each([
+    ["POST", "/admin/api/session"],
+    ["POST", "/dev/notices"],
+    ["PUT", "/dev/clock"],
+  ])("cannot %s %s", async (method, url) => {
+    expect((await server.inject({ method, url, remoteAddress })).statusCode).toBe(404);
+  });
 });

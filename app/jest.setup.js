@@ -1,6 +1,4 @@
-import { notifyManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
-import { act } from "react";
 
 // There is no second runtime here. This is the library's own stand-in for it.
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -12,10 +10,10 @@ for (const name of ["Segmenter", "PluralRules", "RelativeTimeFormat", "ListForma
   delete Intl[name];
 }
 
-// Reads from SQLite land between a test's steps, as they do on a phone. Tests wait for their results with findBy.
-notifyManager.setNotifyFunction((notify) => {
-  if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(notify);
-  else notify();
+// Reads from SQLite and the timers of the tab bar and of lists land between a test's steps, as they do on a phone, and
+// tests wait for the results with findBy. Testing Library turns this on for as long as each of its own steps runs.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 // A test that passes never waits this long; a busy machine may need it.

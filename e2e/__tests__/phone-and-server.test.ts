@@ -36,40 +36,73 @@ async function install(options) {
   return { phone, link, session: await onboard(phone) };
 }
 
-const event = fc.oneof(
-  { weight: 4, arbitrary: fc.record({ walk: fc.integer({ min: 1, max: MAX_DAILY_STEPS / 25 }) }) },
-  { weight: 3, arbitrary: fc.record({ sync: fc.constantFrom("none", "request lost", "reply lost") }) },
-  fc.record({ waitHours: fc.integer({ min: 1, max: 5 }) }),
-  fc.record({ health: fc.constantFrom("granted", "denied") }),
-  fc.record({ app: fc.constantFrom("read", "restart", "reinstall") }),
+// What can happen to a phone. Each takes the value that fast-check chose for it.
+const HAPPENINGS = {
+  walk({ phone, walked }, steps) {
+    const date = cityDateOf(phone.clock.now());
+    walked.set(date, (walked.get(date) ?? 0) + steps);
+    phone.walk(steps);
+  },
+  async sync({ link, session }, fault) {
+    link.fault = fault;
+    await syncEverything(session);
+    link.fault = "none";
+  },
+  waitHours: ({ phone }, hours) => phone.clock.advance(hours * HOUR_MS),
+  read: ({ session }) => readRecentDays(session),
+  restart: async (world) => (world.session = await openSession(world.phone)),
+  reinstall: async (world) => (world.session = await onboard(Object.assign(world.phone, { db: emptyDatabase() }))),
+  health: ({ phone }, state) => phone.permissions.health.set(state),
+  // Android's recorder can start only with the app open, so the walker goes to the settings from there and returns.
+  async healthFromApp({ phone, session }, state) {
+    await readRecentDays(session);
+    phone.permissions.health.set(state);
+    await readRecentDays(session);
+  },
+};
+
+const event = (name, value = fc.constant(null)) => fc.tuple(fc.constant(name), value);
+const permission = fc.constantFrom("granted", "denied");
+const ON_ANY_PHONE = [
+  { weight: 4, arbitrary: event("walk", fc.integer({ min: 1, max: MAX_DAILY_STEPS / 25 })) },
+  { weight: 3, arbitrary: event("sync", fc.constantFrom("none", "request lost", "reply lost")) },
+  event("waitHours", fc.integer({ min: 1, max: 5 })),
+  event("read"),
+  event("restart"),
+];
+
+test.each([
+  ["ios", [event("health", permission), event("reinstall")]],
+  ["android", [event("healthFromApp", permission)]],
+])(
+  "on %s, any order of readings, restarts, source changes and failed uploads ends with the true count on both sides",
+  async (os, ownEvents) => {
+    const anyEvents = fc.array(fc.oneof(...ON_ANY_PHONE, ...ownEvents), { minLength: 8, maxLength: 25 });
+    const property = fc.asyncProperty(anyEvents, async (events) => {
+      const world = { ...(await install({ os, now: `${TODAY}T21:00` })), walked: new Map() };
+      await readRecentDays(world.session);
+      for (const [name, value] of events) await HAPPENINGS[name](world, value);
+
+      await syncWalker(world.session);
+
+      const truth = [...world.walked].map(([date, steps]) => ({ date, steps }));
+      expect(await listDays(world.phone.db, { from: TODAY, to: addDays(TODAY, 9) })).toEqual(truth);
+      expect((await getDeviceRecord(world.session.api)).days).toEqual(truth);
+    });
+    await fc.assert(property, { numRuns: 40 });
+  },
 );
 
-test("any order of readings, restarts, source changes and failed uploads ends with the true count on both sides", async () => {
-  const property = fc.asyncProperty(fc.array(event, { minLength: 8, maxLength: 25 }), async (events) => {
-    const { phone, link, session: first } = await install({ now: `${TODAY}T21:00` });
-    let session = first;
-    const walked = new Map();
+test("a walker whom the server has lost is back, with their days, after the next day's sync", async () => {
+  const { phone, session } = await install();
+  phone.walk(4000);
+  await syncWalker(session);
+  await backend.database.deleteFrom("walkers").execute();
+  phone.clock.advance(DAY_MS);
 
-    for (const { walk, sync, waitHours, health, app } of events) {
-      const date = cityDateOf(phone.clock.now());
-      link.fault = sync ?? "none";
-      if (walk) walked.set(date, (walked.get(date) ?? 0) + walk);
-      if (walk) phone.walk(walk);
-      if (sync) await syncEverything(session);
-      if (waitHours) phone.clock.advance(waitHours * HOUR_MS);
-      if (health) phone.permissions.health.set(health);
-      if (app === "read") await readRecentDays(session);
-      if (app === "restart") session = await openSession(phone);
-      if (app === "reinstall") session = await onboard(Object.assign(phone, { db: emptyDatabase() }));
-    }
-    link.fault = "none";
-    await syncWalker(session);
+  await syncWalker(session);
 
-    const truth = [...walked].map(([date, steps]) => ({ date, steps }));
-    expect(await listDays(phone.db, { from: TODAY, to: addDays(TODAY, 9) })).toEqual(truth);
-    expect((await getDeviceRecord(session.api)).days).toEqual(truth);
-  });
-  await fc.assert(property, { numRuns: 60 });
+  expect((await getDeviceRecord(session.api)).days).toEqual([{ date: TODAY, steps: 4000 }]);
 });
 
 async function myRankedSteps(session, period) {

@@ -33,6 +33,19 @@ export async function saveDay(sql: Sql, day: StoredDay): Promise<void> {
   );
 }
 
+/** Adds what the server held at a reinstall to what has been counted since. */
+export async function addRestoredDays(sql: Sql, days: DaySteps[], reinstalledAt: number): Promise<void> {
+  await sql.write(
+    "daily_steps",
+    `INSERT INTO daily_steps (date, steps, carried_steps, server_steps, source, counted_until, carried_until)
+     SELECT value ->> 'date', value ->> 'steps', value ->> 'steps', value ->> 'steps', 'motion', ?, ?
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET steps = steps + excluded.steps, carried_steps = carried_steps + excluded.steps,
+       server_steps = excluded.steps, carried_until = max(carried_until, excluded.carried_until)`,
+    [reinstalledAt, reinstalledAt, JSON.stringify(days)],
+  );
+}
+
 export async function totalSteps(sql: Sql): Promise<number> {
   const [total] = await sql.read<{ steps: number }>("SELECT steps FROM step_total");
   return total?.steps ?? 0;
@@ -47,13 +60,9 @@ export async function acceptedStepsIn(sql: Sql, { from, to }: DateRange): Promis
   return total?.steps ?? 0;
 }
 
-export async function dateTotalReached(sql: Sql, steps: number): Promise<CityDate | null> {
-  const [first] = await sql.read<{ date: CityDate | null }>(
-    `SELECT min(date) AS date FROM (SELECT date, sum(steps) OVER (ORDER BY date) AS total FROM daily_steps)
-     WHERE total >= ?`,
-    [steps],
-  );
-  return first?.date ?? null;
+/** Each day with the sum of all steps up to its end, oldest first. */
+export function listRunningTotals(sql: Sql): Promise<{ date: CityDate; total: number }[]> {
+  return sql.read("SELECT date, sum(steps) OVER (ORDER BY date) AS total FROM daily_steps ORDER BY date");
 }
 
 export async function latestSource(sql: Sql): Promise<StepSource | null> {
@@ -61,17 +70,32 @@ export async function latestSource(sql: Sql): Promise<StepSource | null> {
   return day?.source ?? null;
 }
 
-/** A day waits for as long as its count differs from the one that the server last confirmed. */
+/** A day waits for as long as its count differs from the one that the server last confirmed. Newest first. */
 export function listWaitingDays(sql: Sql, oldest: CityDate): Promise<StoredDay[]> {
-  return sql.read(`SELECT ${DAY} FROM daily_steps WHERE steps <> server_steps AND date >= ? ORDER BY date`, [oldest]);
+  return sql.read(`SELECT ${DAY} FROM daily_steps WHERE steps <> server_steps AND date >= ? ORDER BY date DESC`, [
+    oldest,
+  ]);
 }
 
-export async function confirmDay(sql: Sql, { date, steps }: DaySteps, uploadedAt: number | null): Promise<void> {
+export async function confirmDay(sql: Sql, { date, steps }: DaySteps, uploadedAt: number): Promise<void> {
   await sql.write("daily_steps", "UPDATE daily_steps SET server_steps = ?, uploaded_at = ? WHERE date = ?", [
     steps,
     uploadedAt,
     date,
   ]);
+}
+
+/** Makes each day wait again of which the server now holds less than it once confirmed. */
+export async function lowerConfirmations(sql: Sql, onServer: DaySteps[], oldest: CityDate): Promise<void> {
+  const held = new Map(onServer.map(({ date, steps }) => [date, steps]));
+  const confirmed = await sql.read<DaySteps>("SELECT date, server_steps AS steps FROM daily_steps WHERE date >= ?", [
+    oldest,
+  ]);
+  for (const { date, steps } of confirmed) {
+    const heldSteps = held.get(date) ?? 0;
+    if (heldSteps >= steps) continue;
+    await sql.write("daily_steps", "UPDATE daily_steps SET server_steps = ? WHERE date = ?", [heldSteps, date]);
+  }
 }
 
 export async function forgetConfirmations(sql: Sql): Promise<void> {

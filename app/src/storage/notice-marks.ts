@@ -4,8 +4,10 @@ import type { Sql } from "@/services/database";
 // A notice has a mark once the walker knows of it. Marks outlive the notice, so a republished one is not new again.
 
 export async function listReadIds(sql: Sql): Promise<string[]> {
-  const rows = await sql.read<{ id: string }>("SELECT notice_id AS id FROM notice_marks WHERE is_read");
-  return rows.map(({ id }) => id);
+  const [row] = await sql.read<{ ids: string }>(
+    "SELECT json_group_array(notice_id) AS ids FROM notice_marks WHERE is_read",
+  );
+  return JSON.parse(row?.ids ?? "[]") as string[];
 }
 
 /** Oldest first. */

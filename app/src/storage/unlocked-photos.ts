@@ -20,6 +20,15 @@ export async function listUnlockedPhotos(sql: Sql): Promise<UnlockedPhoto[]> {
   }));
 }
 
+export async function listMilestonesToUnlock(sql: Sql, totalSteps: number): Promise<Milestone[]> {
+  const rows = await sql.read<{ item: string }>(
+    `SELECT item FROM content WHERE kind = 'milestones' AND id NOT IN (SELECT milestone_id FROM unlocked_photos)
+     AND item ->> 'thresholdSteps' <= ?`,
+    [totalSteps],
+  );
+  return rows.map(({ item }) => JSON.parse(item) as Milestone);
+}
+
 export async function addUnlockedPhoto(sql: Sql, milestone: Milestone, reachedOn: CityDate, now: number) {
   await sql.write(
     "unlocked_photos",

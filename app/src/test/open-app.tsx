@@ -3,15 +3,18 @@ import type { ReactElement } from "react";
 import type { RefreshControlProps } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { App } from "@/app";
-import { onboard, type TestPhone } from "./test-phone";
+import { onboard, settle, type TestPhone } from "./test-phone";
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+
+/** A tab is a button on iOS. */
+export const TAB = /^(tab|button)$/;
 
 /** Does something to the phone, such as walking, and lets the app take it in. */
 export function happen(event: () => unknown = () => undefined): Promise<void> {
   return act(async () => {
     await event();
-    await new Promise((resolve) => setTimeout(resolve));
+    await settle();
   });
 }
 
@@ -28,7 +31,7 @@ export async function launchApp(phone: TestPhone): Promise<void> {
 export async function openApp(phone: TestPhone): Promise<void> {
   await onboard(phone);
   await launchApp(phone);
-  await screen.findByRole("tab", { selected: true, includeHiddenElements: true });
+  await screen.findByRole(TAB, { selected: true, includeHiddenElements: true });
   await happen();
 }
 
@@ -38,7 +41,7 @@ export async function restartApp(phone: TestPhone): Promise<void> {
 }
 
 /** Waits for a control to appear, and presses it. */
-export async function press(name: string | RegExp, role = "button"): Promise<void> {
+export async function press(name: string | RegExp, role: string | RegExp = "button"): Promise<void> {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 

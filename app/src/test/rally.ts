@@ -1,7 +1,7 @@
 import { city, offsetPosition, type Campaign } from "@machiayumi/contract";
 import { aCampaign, aSpot } from "./examples";
-import type { Interference } from "./fake-server/transport";
 import { createTestPhone, type TestPhone } from "./test-phone";
+import { loseReply, onlyFor } from "./troubles";
 
 export const BRIDGE = aSpot();
 export const LIGHTHOUSE = aSpot({ id: "s2", nameEn: "Lighthouse", ...offsetPosition(city.centre, { eastM: 1200 }) });
@@ -18,7 +18,4 @@ export function phoneInRally(fields: Partial<Campaign> = {}): TestPhone {
 export const postsFrom = ({ server }: TestPhone) => server.requests.filter(({ line }) => line.startsWith("POST"));
 
 /** The server acts on a check-in or an entry, and the phone never hears of it. */
-export const losePostReplies: Interference = ({ line }, answer) => {
-  const reply = answer();
-  return line.startsWith("POST") ? Promise.reject(new Error("Network Error")) : reply;
-};
+export const losePostReplies = onlyFor("POST", loseReply);

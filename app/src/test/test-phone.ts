@@ -36,3 +36,6 @@ export async function onboard(phone: Omit<TestPhone, "server">): Promise<Session
   await finishOnboarding(session);
   return session;
 }
+
+/** Lets all work that waits for neither the clock nor a held-up reply finish. */
+export const settle = () => new Promise((resolve) => setTimeout(resolve));

@@ -18,18 +18,27 @@ export function perOwner<State>(create: () => State) {
   };
 }
 
-interface Turns {
+/** Work that is done under the lock for one owner takes turns. */
+export function createLock<Owner extends object>(): <Result>(
+  owner: Owner,
+  work: () => Promise<Result>,
+) => Promise<Result> {
+  const queueOf = perOwner(createQueue);
+  return (owner, work) => queueOf(owner)(work);
+}
+
+interface Turns<Result> {
   enqueue: ReturnType<typeof createQueue>;
-  waiting: Promise<void> | null;
+  waiting: Promise<Result> | null;
 }
 
 /**
  * Never overlaps two runs of `job` for one owner. A call during a run gets a later run, so it sees everything that
  * happened before the call; calls that wait together share that run.
  */
-export function oneAtATime<Owner extends object>(job: (owner: Owner) => Promise<void>) {
-  const turnsOf = perOwner<Turns>(() => ({ enqueue: createQueue(), waiting: null }));
-  return (owner: Owner): Promise<void> => {
+export function oneAtATime<Owner extends object, Result>(job: (owner: Owner) => Promise<Result>) {
+  const turnsOf = perOwner<Turns<Result>>(() => ({ enqueue: createQueue(), waiting: null }));
+  return (owner: Owner): Promise<Result> => {
     const turns = turnsOf(owner);
     turns.waiting ??= turns.enqueue(() => {
       turns.waiting = null;

@@ -1,17 +1,15 @@
 import type { Sql } from "@/services/database";
-import { listContent } from "@/storage/content";
-import { dateTotalReached, totalSteps } from "@/storage/daily-steps";
-import { addUnlockedPhoto, listUnlockedPhotos, refreshUnlockedPhotos } from "@/storage/unlocked-photos";
-import { lockedMilestones } from "./locked-milestones";
+import { listRunningTotals, totalSteps } from "@/storage/daily-steps";
+import { addUnlockedPhoto, listMilestonesToUnlock } from "@/storage/unlocked-photos";
 
 /** Runs in the transaction that changed the steps or the milestones, so an unlock is never missed. */
 export async function unlockReachedPhotos(sql: Sql, now: number): Promise<void> {
-  await refreshUnlockedPhotos(sql);
-  const total = await totalSteps(sql);
-  const locked = lockedMilestones(await listContent(sql, "milestones"), await listUnlockedPhotos(sql));
+  const reached = await listMilestonesToUnlock(sql, await totalSteps(sql));
+  if (reached.length === 0) return;
 
-  for (const milestone of locked.filter(({ thresholdSteps }) => thresholdSteps <= total)) {
-    const reachedOn = await dateTotalReached(sql, milestone.thresholdSteps);
+  const totals = await listRunningTotals(sql);
+  for (const milestone of reached) {
+    const reachedOn = totals.find(({ total }) => total >= milestone.thresholdSteps)?.date;
     if (reachedOn) await addUnlockedPhoto(sql, milestone, reachedOn, now);
   }
 }

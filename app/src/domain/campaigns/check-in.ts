@@ -10,15 +10,16 @@ import {
 } from "@machiayumi/contract";
 import { postCheckin } from "@/api/campaigns";
 import { syncContent } from "@/domain/content/sync-content";
+import { requestLocation, type LocationObstacle } from "@/domain/position/obstacle";
+import { waitForFix } from "@/domain/position/wait-for-fix";
 import type { Session } from "@/domain/session/session";
 import type { Fix } from "@/services/location";
 import { listProgress } from "@/storage/campaigns";
 import { findContent } from "@/storage/content";
 import { isRefusal } from "@/utils/errors";
 import { advanceProgress, progressIn } from "./progress";
-import { waitForFix } from "./wait-for-fix";
 
-type LocationRefusal = "location_denied" | "location_off" | "location_approximate";
+type LocationRefusal = `location_${LocationObstacle}`;
 type CampaignRefusal = "campaign_not_started" | "campaign_ended" | "needs_no_stamps" | "spot_not_in_campaign";
 
 export interface StampOutcome {
@@ -46,14 +47,6 @@ const SERVER_REFUSALS = [
   "position_too_rough",
   "too_far",
 ] as const;
-
-async function locationRefusal({ permissions, location }: Session): Promise<LocationRefusal | null> {
-  if ((await location.precision()) === "off") return "location_off";
-  const { check, request } = permissions.location;
-  if ((await check()) !== "granted" && (await request()) !== "granted") return "location_denied";
-  // The prompt is where a walker chooses an approximate position, so this is read after it.
-  return (await location.precision()) === "approximate" ? "location_approximate" : null;
-}
 
 async function stampNearestSpot(session: Session, campaign: Campaign, fix: Fix): Promise<CheckinOutcome> {
   const { api, db } = session;
@@ -92,8 +85,8 @@ export async function checkIn(session: Session, campaignId: string): Promise<Che
   if (wrongDate) return { kind: wrongDate, campaign };
   if (campaign.requiredCheckins.length === 0) return { kind: "needs_no_stamps", campaign };
 
-  const noLocation = await locationRefusal(session);
-  if (noLocation) return { kind: noLocation };
+  const obstacle = await requestLocation(session);
+  if (obstacle) return { kind: `location_${obstacle}` };
   const fix = await waitForFix(session);
   return fix ? stampNearestSpot(session, campaign, fix) : { kind: "position_too_rough" };
 }

@@ -3,7 +3,8 @@ import type { Session } from "@/domain/session/session";
 import { withDeadline } from "@/domain/sync/deadline";
 import { syncWalker } from "@/domain/sync/sync";
 import { isRefusal, logFailure, UnreachableError } from "@/utils/errors";
-import { advanceProgress, refreshCampaigns } from "./progress";
+import { advanceProgress } from "./progress";
+import { refreshCampaigns } from "./refresh";
 
 const SERVER_REFUSALS = [
   "unknown_campaign",

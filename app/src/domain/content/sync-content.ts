@@ -5,6 +5,7 @@ import { markArrivedNotices } from "@/domain/notices/arrivals";
 import type { Session } from "@/domain/session/session";
 import { withDeadline } from "@/domain/sync/deadline";
 import { clearContent, contentCursor, removeContent, saveContent } from "@/storage/content";
+import { refreshUnlockedPhotos } from "@/storage/unlocked-photos";
 import { oneAtATime } from "@/utils/one-at-a-time";
 
 function readableItems<Kind extends ContentKind>(kind: Kind, items: unknown[]): ContentItems[Kind][] {
@@ -20,6 +21,7 @@ const applyChanges = oneAtATime(async ({ api, db, clock, foreground, system: { a
     if (changes.full) await clearContent(sql);
     await removeContent(sql, changes.removed);
     for (const kind of CONTENT_KINDS) await saveContent(sql, kind, readableItems(kind, changes[kind]));
+    await refreshUnlockedPhotos(sql);
     await unlockReachedPhotos(sql, clock.now());
     await markArrivedNotices(sql, { isFirst: last === null, isOnScreen: foreground.get(), now: clock.now() });
     await contentCursor.set(sql, { cursor: changes.cursor, appVersion });

@@ -1,7 +1,8 @@
+import { readLocationObstacle, type LocationObstacle } from "@/domain/position/obstacle";
 import type { Services } from "@/services";
 
-/** Why nothing can be recorded. An approximate position is kilometres out, so every fix would be dropped. */
-export type Obstacle = "denied" | "off" | "approximate";
+/** Why nothing can be recorded. */
+export type Obstacle = LocationObstacle;
 
 /** What the phone's location settings let footprints do. */
 export type Access = "always" | "whileOpen" | Obstacle;
@@ -10,13 +11,10 @@ export function isObstacle(access: Access): access is Obstacle {
   return access !== "always" && access !== "whileOpen";
 }
 
-export async function readAccess({ permissions, location }: Services): Promise<Access> {
-  const precision = await location.precision();
-  // With the phone's switch off, iOS reports the permission as denied too.
-  if (precision === "off") return "off";
-  if ((await permissions.location.check()) !== "granted") return "denied";
-  if (precision === "approximate") return "approximate";
-  return (await permissions.backgroundLocation.check()) === "granted" ? "always" : "whileOpen";
+export async function readAccess(services: Services): Promise<Access> {
+  const obstacle = await readLocationObstacle(services);
+  if (obstacle) return obstacle;
+  return (await services.permissions.backgroundLocation.check()) === "granted" ? "always" : "whileOpen";
 }
 
 export async function requestAccess(services: Services): Promise<Access> {

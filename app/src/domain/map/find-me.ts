@@ -1,16 +1,15 @@
 import { isInCity } from "@machiayumi/contract/map/bounds";
-import { waitForFix } from "@/domain/campaigns/wait-for-fix";
+import { requestLocation, type LocationObstacle } from "@/domain/position/obstacle";
+import { waitForFix } from "@/domain/position/wait-for-fix";
 import type { Services } from "@/services";
 import type { Fix } from "@/services/location";
 
-export type PositionObstacle = "denied" | "off" | "approximate" | "noFix" | "outside";
+export type PositionObstacle = LocationObstacle | "noFix" | "outside";
 
-/** Where on the city's map the walker is, or why that cannot be told. */
+/** Where on the city's map the walker is, or why that cannot be told. Asks for location if need be. */
 export async function findMe(services: Services): Promise<Fix | PositionObstacle> {
-  const precision = await services.location.precision();
-  if (precision === "off") return "off";
-  if ((await services.permissions.location.check()) !== "granted") return "denied";
-  if (precision === "approximate") return "approximate";
+  const obstacle = await requestLocation(services);
+  if (obstacle) return obstacle;
 
   const fix = await waitForFix(services);
   if (!fix) return "noFix";

@@ -15,6 +15,11 @@ export function listNotices(notices: Notice[], readIds: string[]): ListedNotice[
     .sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
 }
 
+export function countUnread(noticeIds: string[], readIds: string[]): number {
+  const read = new Set(readIds);
+  return noticeIds.filter((id) => !read.has(id)).length;
+}
+
 /** Marks notices read, and takes their notifications off the phone's list. */
 export async function readNotices({ db, push }: Session, noticeIds: string[]): Promise<void> {
   await markRead(db, noticeIds);

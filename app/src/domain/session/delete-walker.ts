@@ -1,14 +1,12 @@
 import { createApi } from "@/api/client";
 import { deleteDevice } from "@/api/device";
 import type { SecureStore } from "@/services/secure-store";
-import { createQueue, oneAtATime, perOwner } from "@/utils/one-at-a-time";
-import { findIdentity, saveIdentity, type Identity } from "./identity";
+import { oneAtATime } from "@/utils/one-at-a-time";
+import { findIdentity, saveIdentity, withIdentityLocked, type Identity } from "./identity";
 import type { Session } from "./session";
 
-const queueOf = perOwner(createQueue);
-
 function updateIdentity(store: SecureStore, change: (identity: Identity) => Partial<Identity>): Promise<void> {
-  return queueOf(store)(async () => {
+  return withIdentityLocked(store, async () => {
     const identity = await findIdentity(store);
     if (!identity) throw new Error("The walker's id is missing.");
     await saveIdentity(store, { ...identity, ...change(identity) });

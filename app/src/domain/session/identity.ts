@@ -1,4 +1,5 @@
 import type { SecureStore } from "@/services/secure-store";
+import { createLock } from "@/utils/one-at-a-time";
 
 /** Kept as one value, so that its parts always change together. On iOS it outlives a reinstall. */
 export interface Identity {
@@ -11,6 +12,9 @@ export interface Identity {
 }
 
 const KEY = "identity";
+
+/** The identity is read and saved in separate steps, so whatever changes it takes its turn. */
+export const withIdentityLocked = createLock<SecureStore>();
 
 export async function findIdentity(store: SecureStore): Promise<Identity | null> {
   const stored = await store.get(KEY);

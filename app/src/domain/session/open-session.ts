@@ -3,7 +3,7 @@ import type { Services } from "@/services";
 import { forgetConfirmations } from "@/storage/daily-steps";
 import { findWalker, saveWalker, type Walker } from "@/storage/walker";
 import { erasePhone } from "./erase-phone";
-import { findIdentity, saveIdentity, type Identity } from "./identity";
+import { findIdentity, saveIdentity, withIdentityLocked, type Identity } from "./identity";
 import { createSession, type Session } from "./session";
 
 function newWalker({ clock, system }: Services, { restored }: { restored: boolean }): Walker {
@@ -31,7 +31,7 @@ async function createIdentity(services: Services): Promise<Identity> {
 }
 
 /** Each step is safe to repeat, so a launch that is killed half-way is finished by the next. */
-export async function openSession(services: Services): Promise<Session> {
+async function prepareWalker(services: Services): Promise<Identity> {
   const { db, secureStore } = services;
   const identity = (await findIdentity(secureStore)) ?? (await createIdentity(services));
 
@@ -44,5 +44,9 @@ export async function openSession(services: Services): Promise<Session> {
   const isReinstall = (await findWalker(db)) === null;
   if (isReinstall) await saveWalker(db, newWalker(services, { restored: false }));
 
-  return createSession(services, identity);
+  return identity;
+}
+
+export async function openSession(services: Services): Promise<Session> {
+  return createSession(services, await withIdentityLocked(services.secureStore, () => prepareWalker(services)));
 }

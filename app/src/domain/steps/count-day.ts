@@ -36,5 +36,7 @@ export async function countDay(stored: StoredDay | null, reading: DayReading): P
   if (sensorLostItsHistory) day = await countWith(allSoFar, reading);
 
   const healthTakesOver = changesSource && reading.source === "health";
-  return day.steps > stored.steps || healthTakesOver ? day : null;
+  if (day.steps <= stored.steps && !healthTakesOver) return null;
+  // A clock that was put back must not open a counted stretch to the next source.
+  return { ...day, countedUntil: Math.max(day.countedUntil, stored.countedUntil) };
 }

@@ -1,13 +1,22 @@
 import { DAY_MS, startOfCityDay, STEP_SOURCES, type CityDate, type StepSource } from "@machiayumi/contract";
 import type { Session } from "@/domain/session/session";
+import type { StoredDay } from "@/storage/daily-steps";
 import { logFailure } from "@/utils/errors";
-import type { DayReading } from "./count-day";
+import { countDay } from "./count-day";
+import { countingStart } from "./counting-start";
+
+interface Count {
+  source: StepSource;
+  /** Null when the stored day stands. */
+  day: StoredDay | null;
+}
 
 /**
  * The step sources for one pass over some days. A source that fails is left alone for the rest of the pass, since a
  * failure means a locked phone or a used-up quota, never a refusal.
  */
 export async function openSources(session: Session, now: number) {
+  const start = await countingStart(session, now);
   const reach = new Map<StepSource, number>();
   let anyFailed = false;
 
@@ -20,34 +29,38 @@ export async function openSources(session: Session, now: number) {
   for (const source of STEP_SOURCES) {
     try {
       if ((await session.permissions[source].check()) !== "granted") continue;
-      reach.set(source, Math.max(session.installedAt, await session[source].reachesBackTo(now)));
+      reach.set(source, Math.max(start, await session[source].reachesBackTo(now)));
     } catch (error) {
       giveUp(source, error);
     }
   }
 
-  async function stepsBetween(source: StepSource, since: number, until: number): Promise<number> {
-    const from = Math.max(since, reach.get(source) ?? Infinity);
-    try {
-      return from < until ? await session[source].stepsBetween(from, until) : 0;
-    } catch (error) {
-      giveUp(source, error);
-      return 0;
-    }
-  }
-
-  /** Health when it has steps for the day, otherwise motion, otherwise null. */
-  async function readDay(date: CityDate): Promise<DayReading | null> {
+  async function countFrom(source: StepSource, date: CityDate, stored: StoredDay | null): Promise<Count | null> {
     const until = Math.min(now, startOfCityDay(date) + DAY_MS);
+    async function stepsSince(since: number) {
+      const from = Math.max(since, startOfCityDay(date), reach.get(source) ?? Infinity);
+      return from < until ? session[source].stepsBetween(from, until) : 0;
+    }
+
+    const steps = await stepsSince(startOfCityDay(date));
+    if (Math.round(steps) <= 0) return null;
+    return { source, day: await countDay(stored, { date, source, until, steps, stepsSince }) };
+  }
+
+  /** From health when it has steps for the day, otherwise from motion, otherwise null. */
+  async function count(date: CityDate, stored: StoredDay | null): Promise<Count | null> {
     for (const source of STEP_SOURCES) {
-      const stepsSince = (since: number) => stepsBetween(source, since, until);
-      const steps = await stepsSince(startOfCityDay(date));
-      if (Math.round(steps) > 0) return { date, source, until, steps, stepsSince };
+      try {
+        const counted = await countFrom(source, date, stored);
+        if (counted) return counted;
+      } catch (error) {
+        giveUp(source, error);
+      }
     }
     return null;
   }
 
-  return { readDay, allAnswered: () => !anyFailed };
+  return { count, allAnswered: () => !anyFailed };
 }
 
 /** The source to name in Settings: the one that last counted if it is still allowed, otherwise the one that will. */

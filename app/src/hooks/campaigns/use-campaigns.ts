@@ -2,14 +2,16 @@ import { campaignPeriod, cityDateOf, type Campaign, type CampaignProgress } from
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { arrangeCampaigns } from "@/domain/campaigns/arrange-campaigns";
-import { progressIn, refreshCampaigns, refreshProgress } from "@/domain/campaigns/progress";
+import { progressIn } from "@/domain/campaigns/progress";
+import { refreshCampaigns } from "@/domain/campaigns/refresh";
 import { standingIn, type Standing } from "@/domain/campaigns/standing";
+import { checkServerRecord } from "@/domain/sync/server-record";
 import { useContent } from "@/hooks/content/use-content";
 import { useSignal } from "@/hooks/phone/use-signal";
 import { useToday } from "@/hooks/phone/use-today";
-import { useAction } from "@/hooks/session/use-action";
 import { useSession } from "@/hooks/session/use-session";
 import { useStored } from "@/hooks/session/use-stored";
+import { useRefresh } from "@/hooks/session/use-sync";
 import { useAcceptedSteps } from "@/hooks/steps/use-step-history";
 import { listProgress } from "@/storage/campaigns";
 import { logFailure } from "@/utils/errors";
@@ -44,11 +46,10 @@ export function useCampaignRefresh() {
   const session = useSession();
   const isFocused = useIsFocused();
   const isOnline = useSignal(session.online);
-  const { isPending, mutate } = useAction(refreshCampaigns);
 
   useEffect(() => {
-    if (isFocused && isOnline) refreshProgress(session).catch(logFailure);
+    if (isFocused && isOnline) checkServerRecord(session).catch(logFailure);
   }, [session, isFocused, isOnline]);
 
-  return { refreshing: isPending, onRefresh: () => mutate() };
+  return useRefresh(refreshCampaigns);
 }

@@ -1,15 +1,10 @@
 import type { LatLng } from "@machiayumi/contract";
 import { findMe } from "@/domain/map/find-me";
-import { usePermission } from "@/hooks/phone/use-permission";
-import { useAction } from "@/hooks/session/use-action";
+import { usePromptingAction } from "@/hooks/phone/use-permission";
 
 /** Asks for location if need be, and reports the walker's position once. */
 export function useFindMe(onFound?: (position: LatLng) => void) {
-  const { request } = usePermission("location");
-  const { mutate, isPending, data, reset } = useAction(async (session) => {
-    await request();
-    return findMe(session);
-  });
+  const { mutate, isPending, data, reset } = usePromptingAction(findMe);
 
   function find() {
     mutate(undefined, {

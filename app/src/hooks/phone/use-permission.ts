@@ -1,10 +1,10 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { QUERY_KEYS } from "@/constants/query-keys";
+import type { Session } from "@/domain/session/session";
 import { useAction } from "@/hooks/session/use-action";
 import { useSession } from "@/hooks/session/use-session";
 import type { PermissionName, PermissionState } from "@/services/permissions";
 import { logFailure } from "@/utils/errors";
-import { usePhoneState } from "./use-phone-state";
+import { recheckPhone, usePhoneState } from "./use-phone-state";
 
 export function usePermission(name: PermissionName) {
   const { permissions, system } = useSession();
@@ -15,7 +15,7 @@ export function usePermission(name: PermissionName) {
   /** Never rejects: a prompt that cannot be shown counts as a refusal. */
   async function request(): Promise<PermissionState> {
     const answer = await permission.request().catch(logFailure);
-    await queries.invalidateQueries({ queryKey: QUERY_KEYS.phone() });
+    await recheckPhone(queries);
     return answer ?? "denied";
   }
 
@@ -26,6 +26,14 @@ export function usePermission(name: PermissionName) {
   }
 
   return { state, request, requestOrOpenSettings };
+}
+
+/** An action that may raise a permission prompt, whose answer other screens then show. */
+export function usePromptingAction<Input = void, Result = void>(
+  action: (session: Session, input: Input) => Promise<Result>,
+) {
+  const queries = useQueryClient();
+  return useAction((session, input: Input) => action(session, input).finally(() => void recheckPhone(queries)));
 }
 
 export function useOpenPhoneSettings(): () => void {

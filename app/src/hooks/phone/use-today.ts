@@ -1,22 +1,20 @@
 import { cityDateOf, DAY_MS, startOfCityDay, type CityDate } from "@machiayumi/contract";
 import { useCallback, useSyncExternalStore } from "react";
+import { repeat } from "@/domain/sync/repeat";
 import { useSession } from "@/hooks/session/use-session";
 import type { Services } from "@/services";
 import type { Unsubscribe } from "@/utils/signal";
 
 function onEachNewDay({ clock, foreground }: Services, listener: () => void): Unsubscribe {
-  let cancelTimer: Unsubscribe | undefined;
-  function check() {
+  const checks = repeat(clock, () => {
     listener();
-    cancelTimer?.();
-    cancelTimer = clock.after(startOfCityDay(cityDateOf(clock.now())) + DAY_MS - clock.now(), check);
-  }
-  check();
+    return startOfCityDay(cityDateOf(clock.now())) + DAY_MS - clock.now();
+  });
   // The timer stands still while the app is suspended.
-  const stopListening = foreground.subscribe(check);
+  const stopListening = foreground.subscribe(checks.runNow);
   return () => {
     stopListening();
-    cancelTimer?.();
+    checks.stop();
   };
 }
 

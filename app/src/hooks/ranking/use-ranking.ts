@@ -12,6 +12,7 @@ import { useSession } from "@/hooks/session/use-session";
 import { useStored } from "@/hooks/session/use-stored";
 import { useUploadStatus } from "@/hooks/steps/use-upload-status";
 import { findRanking } from "@/storage/rankings";
+import { UnreachableError } from "@/utils/errors";
 
 function useCachedRanking(period: Period) {
   return useStored("rankings", [period], (sql) => findRanking(sql, period));
@@ -36,10 +37,14 @@ export function useRanking(period: Period) {
   });
 
   const pull = useMutation({ mutationFn: () => latest.refetch() });
+  const error = latest.isFetching ? null : latest.error;
+  const isOffline = !isOnline || error instanceof UnreachableError;
 
   return {
     ranking: useCachedRanking(period),
-    isOffline: !isOnline || (latest.isError && !latest.isFetching),
+    isOffline,
+    /** For a reason other than the connection, such as full storage. */
+    hasFailed: error !== null && !isOffline,
     refresh: { refreshing: pull.isPending, onRefresh: () => pull.mutate() },
   };
 }

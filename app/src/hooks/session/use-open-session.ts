@@ -1,10 +1,11 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useErrorBoundary } from "react-error-boundary";
-import { QUERY_KEYS } from "@/constants/query-keys";
 import { openSession } from "@/domain/session/open-session";
 import type { Session } from "@/domain/session/session";
+import { recheckPhone } from "@/hooks/phone/use-phone-state";
 import type { Services } from "@/services";
+import { followTables } from "./follow-tables";
 
 /** Null until the session is open. From then on, queries follow the database and the phone's settings. */
 export function useOpenSession(services: Services): Session | null {
@@ -22,19 +23,15 @@ export function useOpenSession(services: Services): Session | null {
       );
   }, [services, showBoundary]);
 
-  useEffect(() => {
-    // A read that is already under way may have missed the change, so it is cancelled rather than joined.
-    const readAgain = (queryKey: unknown[]) =>
-      void queries.cancelQueries({ queryKey }).then(() => queries.invalidateQueries({ queryKey }));
-    const stopFollowingTables = services.db.onChange((table) => readAgain(QUERY_KEYS.table(table)));
-    const stopFollowingReturns = services.foreground.subscribe((isForeground) => {
-      if (isForeground) readAgain(QUERY_KEYS.phone());
-    });
-    return () => {
-      stopFollowingTables();
-      stopFollowingReturns();
-    };
-  }, [services, queries]);
+  useEffect(() => followTables(services.db, queries), [services, queries]);
+
+  useEffect(
+    () =>
+      services.foreground.subscribe((isForeground) => {
+        if (isForeground) void recheckPhone(queries);
+      }),
+    [services, queries],
+  );
 
   return session;
 }

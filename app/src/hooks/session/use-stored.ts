@@ -5,6 +5,9 @@ import type { StoredValue } from "@/storage/stored-values";
 import { SessionEndedError } from "@/utils/errors";
 import { useSession } from "./use-session";
 
+const RETRIES = 2;
+const RETRY_DELAY_MS = 100;
+
 /**
  * Reads from SQLite, and again whenever `table` is written. `key` tells this read from the table's others. The result
  * is undefined only for the moment that the first read takes.
@@ -15,7 +18,10 @@ export function useStored<Data>(table: Table, key: readonly unknown[], read: (sq
     queryKey: QUERY_KEYS.tableRead(table, key),
     queryFn: () => read(db),
     staleTime: Infinity,
-    throwOnError: (error) => !(error instanceof SessionEndedError),
+    retry: (failures, error) => failures < RETRIES && !(error instanceof SessionEndedError),
+    retryDelay: RETRY_DELAY_MS,
+    // The error screen would discard whatever is being typed, so a screen that has something to show keeps it.
+    throwOnError: (error, { state }) => state.data === undefined && !(error instanceof SessionEndedError),
   }).data;
 }
 

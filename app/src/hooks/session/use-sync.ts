@@ -2,11 +2,10 @@ import { useEffect } from "react";
 import { followSteps } from "@/domain/steps/live-steps";
 import { withDeadline } from "@/domain/sync/deadline";
 import { keepSynced } from "@/domain/sync/schedule";
-import { syncEverything } from "@/domain/sync/sync";
+import { refreshEverything } from "@/domain/sync/sync";
 import { usePermission } from "@/hooks/phone/use-permission";
 import { useSignal } from "@/hooks/phone/use-signal";
 import { useWalker } from "@/hooks/profile/use-profile";
-import { UnreachableError } from "@/utils/errors";
 import { useAction } from "./use-action";
 import { useSession } from "./use-session";
 
@@ -27,10 +26,7 @@ export function useForegroundSync(): void {
 }
 
 /** Pull to refresh, for `<Screen refresh>`. */
-export function useRefresh() {
-  const { isPending, mutate } = useAction(async (session) => {
-    const allGotThrough = await withDeadline(session.clock, syncEverything(session));
-    if (!allGotThrough) throw new UnreachableError();
-  });
+export function useRefresh(refresh = refreshEverything) {
+  const { isPending, mutate } = useAction((session) => withDeadline(session.clock, refresh(session)));
   return { refreshing: isPending, onRefresh: () => mutate() };
 }

@@ -6,7 +6,8 @@ import { listProgress } from "@/storage/campaigns";
 import { aCampaign } from "@/test/examples";
 import { refusal } from "@/test/fake-server/transport";
 import { BRIDGE, LIGHTHOUSE, losePostReplies, phoneInRally, postsFrom } from "@/test/rally";
-import { emptyDatabase, onboard } from "@/test/test-phone";
+import { emptyDatabase, onboard, settle } from "@/test/test-phone";
+import { BAD_ANSWERS, onlyFor } from "@/test/troubles";
 import { UnreachableError } from "@/utils/errors";
 import { checkIn } from "../check-in";
 import { refreshProgress } from "../progress";
@@ -80,9 +81,9 @@ describe("a check-in", () => {
     expect(await checkInOn(phone)).toMatchObject({ kind: "campaign_ended" });
   });
 
-  it("presses the stamp on a retry after a lost reply", async () => {
+  it.each(BAD_ANSWERS)("presses the stamp on a retry after %s", async (_name, badAnswer) => {
     const phone = phoneInRally();
-    phone.server.interfere(losePostReplies);
+    phone.server.interfere(onlyFor("POST", badAnswer));
     await expect(checkInOn(phone)).rejects.toThrow(UnreachableError);
     phone.server.interfere(null);
 
@@ -104,7 +105,7 @@ describe("the cached stamps", () => {
   it("survive a slow refresh that began before the check-in", async () => {
     const phone = phoneInRally();
     const session = await onboard(phone);
-    const late = (reply) => new Promise((resolve) => setTimeout(resolve, 20, reply));
+    const late = (reply) => settle().then(() => reply);
     phone.server.interfere(({ line }, answer) => (line === "GET /device" ? late(answer()) : answer()));
 
     await Promise.all([refreshProgress(session), checkIn(session, "c1")]);

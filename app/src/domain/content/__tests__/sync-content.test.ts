@@ -4,6 +4,7 @@ import { listContent } from "@/storage/content";
 import { aNotice, aSpot } from "@/test/examples";
 import { ok } from "@/test/fake-server/transport";
 import { createTestPhone, onboard } from "@/test/test-phone";
+import { BAD_ANSWERS } from "@/test/troubles";
 import { UnreachableError } from "@/utils/errors";
 import { syncContent } from "../sync-content";
 
@@ -62,6 +63,18 @@ test("a reply that cannot be stored whole changes nothing, and comes again", asy
 
   await phone.db.write("content", "DROP TRIGGER full_disk");
   await syncContent(session);
+  expect(await spotIds()).toEqual(["s1", "s2"]);
+});
+
+test.each(BAD_ANSWERS)("no change is missed after %s", async (_name, badAnswer) => {
+  const { server, session, spotIds } = await phoneWithSpot();
+  server.publish("spots", aSpot({ id: "s2" }));
+  server.interfere(badAnswer);
+  await expect(syncContent(session)).rejects.toThrow(UnreachableError);
+
+  server.interfere(null);
+  await syncContent(session);
+
   expect(await spotIds()).toEqual(["s1", "s2"]);
 });
 

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@machiayumi/contract";
 import { syncContent } from "@/domain/content/sync-content";
-import { changeProfile, sendProfile } from "@/domain/profile/profile";
+import { changeProfile } from "@/domain/profile/profile";
+import { sendProfile } from "@/domain/profile/send-profile";
 import { deleteWalker } from "@/domain/session/delete-walker";
 import { findIdentity } from "@/domain/session/identity";
 import { openSession } from "@/domain/session/open-session";

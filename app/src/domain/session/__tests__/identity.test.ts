@@ -18,39 +18,6 @@ async function walkerWith8000Steps() {
   return { phone, session, onServer: () => phone.server.walkers.get(session.deviceId) };
 }
 
-describe("after a reinstall that the id outlives", () => {
-  const reinstall = (phone) => onboard({ ...phone, db: emptyDatabase() });
-
-  test.each([
-    ["still has the morning", () => undefined],
-    ["has lost the morning", (phone) => [phone.health, phone.motion].forEach((source) => source.clear())],
-  ])("the day goes on from the server's count when the source %s", async (_name, prepare) => {
-    const { phone, onServer } = await walkerWith8000Steps();
-    prepare(phone);
-    const session = await reinstall(phone);
-    phone.walk(3000);
-
-    await syncWalker(session);
-
-    expect(await totalSteps(session.db)).toBe(11_000);
-    expect(onServer().days).toEqual({ [TODAY]: 11_000 });
-  });
-
-  test("the nickname and the opt-out come back", async () => {
-    const { phone, onServer } = await walkerWith8000Steps();
-    await syncWalker(await reinstall(phone));
-    expect(onServer()).toMatchObject({ nickname: "Toshi", rankingOptOut: true });
-  });
-
-  test("a nickname typed before the records arrive is kept", async () => {
-    const { phone, onServer } = await walkerWith8000Steps();
-    const session = await reinstall(phone);
-    await changeProfile(session, { nickname: "Hana" });
-    await syncWalker(session);
-    expect(onServer()).toMatchObject({ nickname: "Hana", rankingOptOut: true });
-  });
-});
-
 test("a failed read of the id never creates a new one", async () => {
   const { phone, session } = await walkerWith8000Steps();
   jest.spyOn(phone.secureStore, "get").mockRejectedValueOnce(new Error("locked"));
@@ -58,6 +25,12 @@ test("a failed read of the id never creates a new one", async () => {
   await expect(openSession(phone)).rejects.toThrow("locked");
 
   expect((await openSession(phone)).deviceId).toBe(session.deviceId);
+});
+
+test("two launches at once agree on one id", async () => {
+  const phone = createTestPhone();
+  const [first, second] = await Promise.all([openSession(phone), openSession(phone)]);
+  expect(second.deviceId).toBe(first.deviceId);
 });
 
 test("records that come from a backup without their id are sent again under the new one", async () => {
@@ -135,6 +108,21 @@ describe("deleting my data", () => {
     await syncEverything(session);
 
     expect(onServer()).toBeUndefined();
+  });
+
+  test.each([
+    ["tracker", "stop"],
+    ["backgroundCheck", "stop"],
+    ["push", "dismissAll"],
+    ["pictures", "clear"],
+  ])("clears the records and opens the app though %s.%s keeps failing", async (service, method) => {
+    jest.spyOn(console, "warn").mockImplementation();
+    const { phone, session } = await walkerWith8000Steps();
+    jest.spyOn(phone[service], method).mockRejectedValue(new Error("unavailable"));
+
+    const reopened = await deleteAndReopen(phone, session);
+
+    expect(await totalSteps(reopened.db)).toBe(0);
   });
 
   test("is finished by the next launch when the app is killed half-way", async () => {

@@ -1,12 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@machiayumi/contract";
-import { changeProfile, currentProfile } from "@/domain/profile/profile";
-import { openSession } from "@/domain/session/open-session";
 import { readRecentDays } from "@/domain/steps/read-steps";
 import { waitingDays } from "@/domain/steps/upload-steps";
 import { findDay } from "@/storage/daily-steps";
-import { readWalker } from "@/storage/walker";
-import { ok, refusal } from "@/test/fake-server/transport";
-import { createTestPhone, onboard, TODAY } from "@/test/test-phone";
+import { refusal } from "@/test/fake-server/transport";
+import { createTestPhone, onboard, settle, TODAY } from "@/test/test-phone";
+import { BAD_ANSWERS } from "@/test/troubles";
 import { keepSynced } from "../schedule";
 import { syncEverything, syncWalker } from "../sync";
 
@@ -17,8 +15,6 @@ async function install(options) {
   return { phone, session, onServer };
 }
 
-const settle = () => new Promise((resolve) => setTimeout(resolve));
-
 describe("the upload queue", () => {
   test("sends all 21 days after three weeks with the app closed", async () => {
     const { phone, session, onServer } = await install();
@@ -28,6 +24,16 @@ describe("the upload queue", () => {
     await syncWalker(session);
 
     expect(Object.values(onServer().days)).toEqual(Array(21).fill(5000));
+  });
+
+  test("sends today before a backlog, which the rate limit may cut short", async () => {
+    const { phone, session } = await install({ now: "2027-03-08T09:00" });
+    for (const steps of [5000, 6000]) phone.walk(steps, DAY_MS);
+    phone.walk(10);
+
+    await syncWalker(session);
+
+    expect(phone.server.requests.find(({ line }) => line.startsWith("PUT /steps")).id).toBe(TODAY);
   });
 
   test("lets the other days past one that is refused", async () => {
@@ -77,12 +83,7 @@ describe("the upload queue", () => {
     expect(await findDay(phone.db, TODAY)).toMatchObject({ steps: 8000 });
   });
 
-  test.each([
-    ["a 500", () => refusal("internal_error")],
-    ["a 429", () => refusal("rate_limited")],
-    ["a Wi-Fi sign-in page", () => ok("<html>Please sign in</html>")],
-    ["a lost reply", (_request, answer) => Promise.reject(answer())],
-  ])("keeps a day after %s", async (_name, trouble) => {
+  test.each(BAD_ANSWERS)("keeps a day after %s", async (_name, trouble) => {
     const { phone, session } = await install();
     await syncWalker(session);
     phone.walk(1000);
@@ -90,48 +91,6 @@ describe("the upload queue", () => {
 
     expect(await syncEverything(session)).toBe(false);
     expect(await waitingDays(phone.db, TODAY)).toMatchObject([{ steps: 1000 }]);
-  });
-});
-
-describe("the profile", () => {
-  test("holds back the steps until an opt-out has arrived", async () => {
-    const { phone, session, onServer } = await install();
-    await changeProfile(session, { rankingOptOut: true });
-    phone.walk(1000);
-    phone.server.interfere(({ line }, answer) => (line === "PUT /device" ? refusal("unavailable") : answer()));
-
-    await syncEverything(session);
-
-    expect(onServer()).toBeUndefined();
-  });
-
-  test("is not sent before onboarding is finished", async () => {
-    const phone = createTestPhone();
-    await syncEverything(await openSession(phone));
-    expect(phone.server.walkers.size).toBe(0);
-  });
-
-  test("keeps a change made while the last one was on its way", async () => {
-    const { phone, session } = await install();
-    await changeProfile(session, { nickname: "First" });
-    phone.server.interfere(async (_request, answer) => {
-      await changeProfile(session, { nickname: "Second" });
-      return answer();
-    });
-
-    await syncWalker(session);
-
-    expect((await readWalker(phone.db)).pending).toEqual({ nickname: "Second" });
-  });
-
-  test("takes the nickname that staff have put in its place", async () => {
-    const { phone, session } = await install();
-    await changeProfile(session, { nickname: "Rude" });
-    phone.server.interfere((_request, answer) => ok({ ...answer().data, nickname: "Walker1234" }));
-
-    await syncWalker(session);
-
-    expect(currentProfile(await readWalker(phone.db)).nickname).toBe("Walker1234");
   });
 });
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@machiayumi/contract";
+import { cityDateOf, DAY_MS, startOfCityDay } from "@machiayumi/contract";
 import { openURL } from "expo-linking";
 import {
   aggregateRecord,
@@ -10,7 +10,7 @@ import {
   RecordingMethod,
   requestPermission,
   SdkAvailabilityStatus,
-  type ReadRecordsOptions,
+  type RecordResult,
 } from "react-native-health-connect";
 import type { Permission } from "@/services/permissions";
 import type { SecureStore } from "@/services/secure-store";
@@ -36,12 +36,28 @@ export const healthConnectPermission: Permission = {
   },
 };
 
-async function typedInSteps(options: ReadRecordsOptions): Promise<number> {
-  const { records, pageToken } = await readRecords("Steps", options);
-  const onThisPage = records
+type StepRecord = RecordResult<"Steps">;
+
+function between(from: number, to: number) {
+  return { operator: "between", startTime: new Date(from).toISOString(), endTime: new Date(to).toISOString() } as const;
+}
+
+async function recordsBetween(from: number, to: number, pageToken?: string): Promise<StepRecord[]> {
+  const page = await readRecords("Steps", { timeRangeFilter: between(from, to), pageToken });
+  return page.pageToken ? [...page.records, ...(await recordsBetween(from, to, page.pageToken))] : page.records;
+}
+
+/** The first instant from `instant` on that no earlier record reaches past. */
+function clearOfEarlierRecords(records: StepRecord[], instant: number): number {
+  const earlier = records.filter(({ startTime }) => Date.parse(startTime) < instant);
+  return Math.max(instant, ...earlier.map(({ endTime }) => Date.parse(endTime)));
+}
+
+function typedInSince(records: StepRecord[], instant: number): number {
+  return records
     .filter(({ metadata }) => metadata?.recordingMethod === RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY)
+    .filter(({ endTime }) => Date.parse(endTime) > instant)
     .reduce((total, { count }) => total + count, 0);
-  return onThisPage + (pageToken ? await typedInSteps({ ...options, pageToken }) : 0);
 }
 
 export function createHealthConnectSteps(store: SecureStore): HealthSteps {
@@ -53,12 +69,18 @@ export function createHealthConnectSteps(store: SecureStore): HealthSteps {
       return Number(firstReadAt ?? now) - 30 * DAY_MS;
     },
 
-    // Only the aggregate merges the watch with the phone, and it cannot leave typed-in steps out.
-    async stepsBetween(from, to) {
-      const [startTime, endTime] = [new Date(from).toISOString(), new Date(to).toISOString()];
-      const timeRangeFilter = { operator: "between", startTime, endTime } as const;
-      const { COUNT_TOTAL: total } = await aggregateRecord({ recordType: "Steps", timeRangeFilter });
-      return total === 0 ? 0 : Math.max(0, total - (await typedInSteps({ timeRangeFilter })));
+    // Health Connect shares out by time a record that the range cuts, and Samsung Health keeps one record for the
+    // whole day. So the range cuts none: it runs to the day's end, and starts after any record that began earlier.
+    async stepsBetween(from) {
+      const dayStart = startOfCityDay(cityDateOf(from));
+      const dayEnd = dayStart + DAY_MS;
+      const records = await recordsBetween(dayStart, dayEnd);
+      const start = from === dayStart ? from : clearOfEarlierRecords(records, from);
+      if (start >= dayEnd) return 0;
+
+      // Only the aggregate merges the watch with the phone, and it cannot leave typed-in steps out.
+      const merged = await aggregateRecord({ recordType: "Steps", timeRangeFilter: between(start, dayEnd) });
+      return Math.max(0, merged.COUNT_TOTAL - typedInSince(records, start));
     },
 
     async openSettings() {

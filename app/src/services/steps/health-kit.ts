@@ -8,6 +8,7 @@ import {
   queryStatisticsCollectionForQuantity,
   requestAuthorization,
 } from "@kingstinct/react-native-healthkit";
+import { cityDateOf, startOfCityDay } from "@machiayumi/contract";
 import { openURL } from "expo-linking";
 import type { Permission } from "@/services/permissions";
 import type { HealthSteps } from ".";
@@ -39,7 +40,9 @@ export const healthKitSteps: HealthSteps = {
   async stepsBetween(from, to) {
     if (!(await isProtectedDataAvailableAsync()))
       throw new Error("Health data cannot be read while the phone is locked.");
-    // Statistics merge the watch with the phone, and split a sample that spans `from` between two buckets.
+    // Within a day, a sample that began earlier holds steps that are counted already, or are from before the install.
+    const strictStartDate = from !== startOfCityDay(cityDateOf(from));
+    // Statistics merge the watch with the phone, and split a sample that spans midnight between two buckets.
     const buckets = await queryStatisticsCollectionForQuantity(
       STEP_COUNT,
       ["cumulativeSum"],
@@ -47,7 +50,7 @@ export const healthKitSteps: HealthSteps = {
       { hour: 24 },
       {
         unit: "count",
-        filter: { date: { startDate: new Date(from), endDate: new Date(to) }, metadata: NOT_TYPED_IN },
+        filter: { date: { startDate: new Date(from), endDate: new Date(to), strictStartDate }, metadata: NOT_TYPED_IN },
       },
     );
     // Swift keeps dates as seconds in a float, so one can come back a millisecond off.

@@ -17,10 +17,10 @@ const STEPS = "HKQuantityTypeIdentifierStepCount";
 const midnight = startOfCityDay("2027-03-10");
 const bucket = (start, quantity) => ({ startDate: new Date(start), sumQuantity: { quantity } });
 
-function readDay(buckets, { unlocked = true } = {}) {
+function readDay(buckets, { unlocked = true, from = midnight } = {}) {
   healthKit.isProtectedDataAvailableAsync.mockResolvedValue(unlocked);
   healthKit.queryStatisticsCollectionForQuantity.mockResolvedValue(buckets);
-  return healthKitSteps.stepsBetween(midnight, midnight + DAY_MS);
+  return healthKitSteps.stepsBetween(from, midnight + DAY_MS);
 }
 
 test("it asks to read steps and nothing else", async () => {
@@ -46,7 +46,7 @@ test("it asks for merged statistics of the city's day, without typed-in steps", 
     {
       unit: "count",
       filter: {
-        date: { startDate: new Date(midnight), endDate: new Date(midnight + DAY_MS) },
+        date: { startDate: new Date(midnight), endDate: new Date(midnight + DAY_MS), strictStartDate: false },
         metadata: { withMetadataKey: "HKWasUserEntered", operatorType: 5, value: true },
       },
     },
@@ -55,6 +55,12 @@ test("it asks for merged statistics of the city's day, without typed-in steps", 
 
 test("the part of a sample that lies before midnight stays with yesterday", async () => {
   expect(await readDay([bucket(midnight - DAY_MS, 200), bucket(midnight, 70)])).toBe(70);
+});
+
+test("a count that starts at noon leaves out a sample that began before it", async () => {
+  await readDay([], { from: midnight + DAY_MS / 2 });
+  const { filter } = healthKit.queryStatisticsCollectionForQuantity.mock.lastCall.at(-1);
+  expect(filter.date.strictStartDate).toBe(true);
 });
 
 test("a day with no statistics has no steps", async () => {

@@ -20,8 +20,14 @@ export function fixOf({ coords, timestamp }: LocationReading): Fix {
   return { lat: coords.latitude, lng: coords.longitude, t: Math.round(timestamp), accuracyM };
 }
 
-// Without a distance of 0, Android reports nothing until the phone has moved 25 m.
-export const EVERY_FIX = { accuracy: Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 };
+export const EVERY_FIX = {
+  accuracy: Accuracy.Highest,
+  timeInterval: 1000,
+  // Without this, Android reports nothing until the phone has moved 25 m.
+  distanceInterval: 0,
+  // Android's "turn on location" dialog pauses the app. Declining it would start the watch, and so the dialog, again.
+  mayShowUserSettingsDialog: false,
+};
 
 export const phoneLocation: LocationService = {
   watch(listener) {

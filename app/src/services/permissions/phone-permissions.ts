@@ -7,17 +7,17 @@ import { healthConnectPermission } from "../steps/health-connect";
 import { healthKitPermission } from "../steps/health-kit";
 import { motionPermission } from "../steps/phone-motion";
 import type { Permissions } from ".";
-import { expoPermission } from "./expo-permission";
+import { expiringPermission, expoPermission } from "./expo-permission";
 
 export const phonePermissions: Permissions = {
   health: Platform.OS === "ios" ? healthKitPermission : healthConnectPermission,
   motion: motionPermission,
   notifications: notificationsPermission,
-  location: expoPermission(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
+  location: expiringPermission(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
   backgroundLocation: expoPermission(
     Location.getBackgroundPermissionsAsync,
     Location.requestBackgroundPermissionsAsync,
   ),
-  camera: expoPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+  camera: expiringPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
   photos: photosPermission,
 };

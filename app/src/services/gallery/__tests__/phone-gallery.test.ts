@@ -22,6 +22,7 @@ test.each([
   ["check", getPermissionsAsync],
   ["request", requestPermissionsAsync],
 ])("a permission %s is for adding photos only", async (step, libraryCall) => {
+  getPermissionsAsync.mockResolvedValue({ status: "undetermined" });
   libraryCall.mockImplementation(async (writeOnly) => ({ status: writeOnly ? "granted" : "denied" }));
   expect(await photosPermission[step]()).toBe("granted");
 });

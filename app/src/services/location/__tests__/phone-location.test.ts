@@ -21,6 +21,10 @@ test("a phone that stands still is asked for fixes too", () => {
   expect(watch().options).toMatchObject({ distanceInterval: 0, timeInterval: 1000 });
 });
 
+test("a watch never raises Android's own dialog about location being off", () => {
+  expect(watch().options.mayShowUserSettingsDialog).toBe(false);
+});
+
 test.each([
   [12, 12],
   [null, Infinity],

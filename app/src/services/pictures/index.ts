@@ -4,6 +4,6 @@ export interface PictureFiles {
   keep: (url: string) => Promise<void>;
   /** Where to load the picture from: the kept copy if there is one, otherwise `url`. */
   uriOf: (url: string) => string;
-  /** Removes the kept copies and every cached file. */
+  /** Removes the kept copies, the cached pictures and any unfinished AR photo. */
   clear: () => Promise<void>;
 }

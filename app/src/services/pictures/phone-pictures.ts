@@ -4,6 +4,10 @@ import { Image } from "expo-image";
 import { UnreachableError } from "@/utils/errors";
 import type { PictureFiles } from ".";
 
+// What the camera, the manipulator and the view capture leave in the cache if the app is killed during a photo. The
+// rest of the cache belongs to the system and to libraries that hold it open.
+const PHOTO_LEFTOVER = /^(Camera|ImageManipulator|ReactNative-snapshot-image)/;
+
 const keptFolder = () => new Directory(Paths.document, "pictures");
 const keptFile = (url: string) => new File(keptFolder(), url.slice(url.lastIndexOf("/") + 1));
 
@@ -28,7 +32,8 @@ export const phonePictures: PictureFiles = {
   },
   async clear() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-    for (const entry of [keptFolder(), ...Paths.cache.list()]) {
+    const leftovers = Paths.cache.list().filter(({ name }) => PHOTO_LEFTOVER.test(name));
+    for (const entry of [keptFolder(), ...leftovers]) {
       if (entry.exists) entry.delete();
     }
   },

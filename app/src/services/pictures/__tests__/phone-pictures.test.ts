@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { UnreachableError } from "@/utils/errors";
 import { phonePictures } from "../phone-pictures";
@@ -49,4 +49,18 @@ test("clearing removes the kept pictures and the image cache", async () => {
   await phonePictures.clear();
   expect(phonePictures.uriOf(URL)).toBe(URL);
   expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+async function survivesClearing(...path) {
+  new File(Paths.cache, ...path).create({ intermediates: true });
+  await phonePictures.clear();
+  return new File(Paths.cache, ...path).exists;
+}
+
+test("clearing removes a still that a killed app left behind", async () => {
+  expect(await survivesClearing("Camera", "still.jpg")).toBe(false);
+});
+
+test("clearing leaves the cache files that others hold open", async () => {
+  expect(await survivesClearing("http-cache", "journal")).toBe(true);
 });

@@ -1,20 +1,41 @@
 import { execSync, spawnSync } from "node:child_process";
-import { readFileSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { beforeAll, describe, expect, test } from "vitest";
 
 const APP = path.join(import.meta.dirname, "../../app");
 let config, infoPlist, entitlements, manifest, permissions;
 
+function jsonFrom(command) {
+  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  return JSON.parse(execSync(`npx ${command} --json`, { cwd: APP, env }).toString());
+}
+
+/** Gradle merges these into the app's own. It also merges those of Maven libraries, which only a native build has. */
+function permissionsOfLinkedPackages() {
+  const { modules } = jsonFrom("expo-modules-autolinking resolve --platform android");
+  const { dependencies } = jsonFrom("expo-modules-autolinking react-native-config --platform android");
+  const expoProjects = modules.flatMap(({ projects = [] }) => projects);
+  const otherProjects = Object.values(dependencies).map(({ platforms }) => platforms.android);
+  return [...expoProjects, ...otherProjects]
+    .map(({ sourceDir }) => path.join(sourceDir, "src/main/AndroidManifest.xml"))
+    .filter((file) => existsSync(file))
+    .flatMap((file) => [...readFileSync(file, "utf8").matchAll(/<uses-permission[^>]+android:name="([^"]+)"/g)])
+    .map(([, name]) => name);
+}
+
 // What Expo would write into the native projects, with every plugin applied.
 beforeAll(() => {
-  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
-  config = JSON.parse(execSync("npx expo config --type introspect --json", { cwd: APP, env }).toString());
+  config = jsonFrom("expo config --type introspect");
   ({ infoPlist, entitlements } = config._internal.modResults.ios);
   ({ manifest } = config._internal.modResults.android.manifest);
-  permissions = manifest["uses-permission"]
-    .filter(({ $ }) => $["tools:node"] !== "remove")
-    .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
+
+  const merged = new Set(permissionsOfLinkedPackages());
+  for (const { $: entry } of manifest["uses-permission"]) {
+    if (entry["tools:node"] === "remove") merged.delete(entry["android:name"]);
+    else merged.add(entry["android:name"]);
+  }
+  permissions = [...merged].map((name) => name.replace("android.permission.", "")).sort();
 });
 
 describe("on iOS", () => {
@@ -56,9 +77,26 @@ describe("on Android", () => {
     expect(permissions.filter((name) => /RECORD_AUDIO|READ_MEDIA|READ_EXTERNAL/.test(name))).toEqual([]);
   });
 
-  test("footprints may run in the background, and the compass at full rate", () => {
-    const needed = ["ACCESS_BACKGROUND_LOCATION", "FOREGROUND_SERVICE_LOCATION", "HIGH_SAMPLING_RATE_SENSORS"];
-    expect(permissions).toEqual(expect.arrayContaining(needed));
+  test("the app and its packages ask for these permissions and no others", () => {
+    expect(permissions).toEqual([
+      "ACCESS_BACKGROUND_LOCATION",
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "ACCESS_NETWORK_STATE",
+      "ACCESS_WIFI_STATE",
+      "ACTIVITY_RECOGNITION",
+      "CAMERA",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_HEALTH",
+      "FOREGROUND_SERVICE_LOCATION",
+      "HIGH_SAMPLING_RATE_SENSORS",
+      "INTERNET",
+      "POST_NOTIFICATIONS",
+      "RECEIVE_BOOT_COMPLETED",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+      "health.READ_STEPS",
+    ]);
   });
 
   test("cleartext is refused", () => {

@@ -32,7 +32,6 @@ export async function buildDevServer(databaseUrl: string) {
   await addRoutes(server, parts);
   await server.register(scriptedNoticeRoutes, parts);
 
-  server.get("/dev/clock", { schema: { hide: true } }, () => ({ offsetMs }));
   server.put<{ Body: z.infer<typeof clockSchema> }>(
     "/dev/clock",
     { schema: { hide: true, body: clockSchema } },

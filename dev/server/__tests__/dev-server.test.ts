@@ -25,12 +25,6 @@ it("moves the server's clock", async () => {
   expect(parts.clock.now()).toBeGreaterThanOrEqual(tomorrow);
 });
 
-it("tells a reloaded preview how far the clock was moved", async () => {
-  await server.inject({ method: "PUT", url: "/dev/clock", body: { offsetMs: DAY_MS } });
-
-  expect((await server.inject("/dev/clock")).json()).toEqual({ offsetMs: DAY_MS });
-});
-
 it("lets the preview's origin send a bearer with a DELETE", async () => {
   const reply = await server.inject({
     method: "OPTIONS",

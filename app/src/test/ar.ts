@@ -1,7 +1,7 @@
 import { city, offsetPosition, type ArAsset } from "@machiayumi/contract";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { anArAsset, aSpot } from "./examples";
-import { happen, openApp, press } from "./open-app";
+import { happen, openApp, press, TAB } from "./open-app";
 import { createTestPhone, type TestPhone } from "./test-phone";
 
 export const southOfSpot = (metres: number) => offsetPosition(city.centre, { northM: -metres });
@@ -18,7 +18,7 @@ export function phoneAtArSpot(asset: Partial<ArAsset> = {}): TestPhone {
 
 export async function openArTab(phone: TestPhone): Promise<void> {
   await openApp(phone);
-  await press("AR", "tab");
+  await press("AR", TAB);
   await screen.findByText("Scan a QR code");
   await happen();
 }

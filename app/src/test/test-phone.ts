@@ -19,9 +19,9 @@ export const emptyDatabase = () => createDatabase(async () => openNodeSqlite());
 /** A fake phone with the app freshly installed, real SQLite, and a fake server. It is the app's `Services`. */
 export function createTestPhone({
   now = `${TODAY}T09:00`,
-  language = "en" as Language,
+  language = "en",
   os = process.env.EXPO_OS ?? "ios",
-} = {}) {
+}: { now?: string; language?: Language; os?: string } = {}) {
   const phone = createFakePhone({ os, now: at(now), language, memory: forgetfulMemory });
   const server = createFakeServer(phone.clock, phone.online);
   return { ...phone, server, http: server.http, db: emptyDatabase() };

@@ -3,7 +3,7 @@ import type { Fix } from "@/services/location";
 
 const WORST_ACCURACY_M = 30;
 
-export type Gate = "open" | "tooFar" | "locating";
+type Gate = "open" | "tooFar" | "locating";
 
 /** The latest fix, and whether the walker can still be taken to be there. */
 export type Whereabouts = Fix & { isFresh: boolean };

@@ -5,7 +5,7 @@ import type { Services } from "@/services";
 export type Obstacle = LocationObstacle;
 
 /** What the phone's location settings let footprints do. */
-export type Access = "always" | "whileOpen" | Obstacle;
+type Access = "always" | "whileOpen" | Obstacle;
 
 export function isObstacle(access: Access): access is Obstacle {
   return access !== "always" && access !== "whileOpen";

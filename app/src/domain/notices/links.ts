@@ -8,7 +8,7 @@ const WEB_ADDRESS = new RegExp(
   "i",
 );
 
-export interface TextPart {
+interface TextPart {
   text: string;
   /** Given for a link. */
   url?: string;

@@ -2,7 +2,7 @@ import { MAX_DAILY_STEPS, type CityDate, type StepSource } from "@machiayumi/con
 import type { StoredDay } from "@/storage/daily-steps";
 
 /** One source's view of one day, up to `until`. */
-export interface DayReading {
+interface DayReading {
   date: CityDate;
   source: StepSource;
   until: number;

@@ -3,7 +3,7 @@ import axios, { type InternalAxiosRequestConfig } from "axios";
 import type { Clock } from "@/services/clock";
 import { createSignal, type Signal } from "@/utils/signal";
 
-export interface FakeRequest {
+interface FakeRequest {
   /** Such as "PUT /steps/2027-03-10". */
   line: string;
   /** The path's second part: a date or an id. */
@@ -13,7 +13,7 @@ export interface FakeRequest {
   body: unknown;
 }
 
-export interface FakeReply {
+interface FakeReply {
   status: number;
   data: unknown;
 }

@@ -27,5 +27,3 @@ export function createFakeClock(start: number) {
 
   return { ...clock, advance, set: (instant: number) => advance(instant - now) };
 }
-
-export type FakeClock = ReturnType<typeof createFakeClock>;

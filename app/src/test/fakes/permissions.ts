@@ -36,5 +36,3 @@ export function createFakePermissions(memory: Memory) {
     prompted,
   };
 }
-
-export type FakePermissions = ReturnType<typeof createFakePermissions>;

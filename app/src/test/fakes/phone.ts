@@ -12,7 +12,7 @@ import { createFakeHealth, createFakeMotion } from "./steps";
 import { createFakeHaptics, createFakePictures, createFakeSecureStore, createFakeSystem } from "./system";
 import { createFakeTracker } from "./tracker";
 
-export interface FakePhoneOptions {
+interface FakePhoneOptions {
   os: string;
   now: number;
   language: Language;
@@ -57,5 +57,3 @@ export function createFakePhone({ os, now, language, memory }: FakePhoneOptions)
     },
   };
 }
-
-export type FakePhone = ReturnType<typeof createFakePhone>;

@@ -1,8 +1,7 @@
-import { createTestPhone, onboard } from "@/test/test-phone";
+import { createTestPhone, onboard, settle } from "@/test/test-phone";
 import { followNotices } from "../delivery";
 
 const first = { token: "t1", platform: "android" };
-const settle = () => new Promise((resolve) => setTimeout(resolve));
 
 async function registeredPhone() {
   const phone = createTestPhone();

@@ -3,7 +3,7 @@ import { syncEverything, syncWalker } from "@/domain/sync/sync";
 import { totalSteps } from "@/storage/daily-steps";
 import { aMilestone } from "@/test/examples";
 import { ok } from "@/test/fake-server/transport";
-import { createTestPhone, emptyDatabase, onboard, TODAY } from "@/test/test-phone";
+import { createTestPhone, onboard, TODAY } from "@/test/test-phone";
 import { deleteWalker } from "../delete-walker";
 import { findIdentity } from "../identity";
 import { openSession } from "../open-session";

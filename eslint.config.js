@@ -38,6 +38,25 @@ const phoneAdapters = {
 };
 const react = { regex: "^(react|react-native|expo)($|[-/])", message: "These layers run without React or a phone." };
 
+function importDirection(workspace, { folders, policies }) {
+  return {
+    files: [`${workspace}/src/**/*.{ts,tsx}`],
+    ignores: [...TESTS, "**/src/test/**"],
+    plugins: { boundaries },
+    settings: {
+      "import/resolver": { typescript: { project: `${import.meta.dirname}/${workspace}/tsconfig.json` } },
+      "boundaries/root-path": import.meta.dirname,
+      "boundaries/legacy-templates": false,
+      "boundaries/elements": Object.entries(folders).map(([type, folder]) => ({
+        type,
+        pattern: `${workspace}/src/${folder}`,
+        partialMatch: false,
+      })),
+    },
+    rules: { "boundaries/dependencies": ["error", { default: "disallow", policies }] },
+  };
+}
+
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "app/ios/", "app/android/", "e2e/output/"]),
   js.configs.recommended,
@@ -68,36 +87,30 @@ export default defineConfig(
     ignores: [...TESTS, "**/src/test/**"],
     rules: { "no-restricted-imports": ["error", { patterns: [neverShipped] }] },
   },
+  importDirection("app", {
+    folders: Object.fromEntries(Object.keys(APP_LAYERS).map((layer) => [layer, layer])),
+    policies: [
+      ...Object.entries(APP_LAYERS)
+        .filter(([, types]) => types.length > 0)
+        .map(([type, types]) => ({ from: { element: { type } }, allow: { to: { element: { types } } } })),
+      {
+        from: { element: { types: ["screens", "components", "atoms"] } },
+        allow: { to: { element: { types: ["storage", "services"] } }, dependency: { kind: "type" } },
+      },
+    ],
+  }),
+  // In the back office, features build on the shared folders and never on each other.
+  importDirection("web", {
+    folders: { app: "app", feature: "features/*", shared: "*" },
+    policies: [
+      { allow: { to: { element: { type: "shared" } } } },
+      { from: { element: { type: "app" } }, allow: { to: { element: { type: "feature" } } } },
+    ],
+  }),
   {
     files: ["app/src/**/*.{ts,tsx}"],
     ignores: [...TESTS, "app/src/test/**"],
-    plugins: { boundaries },
-    settings: {
-      "import/resolver": { typescript: { project: `${import.meta.dirname}/app/tsconfig.json` } },
-      "boundaries/root-path": import.meta.dirname,
-      "boundaries/legacy-templates": false,
-      "boundaries/elements": Object.keys(APP_LAYERS).map((type) => ({
-        type,
-        pattern: `app/src/${type}`,
-        partialMatch: false,
-      })),
-    },
     rules: {
-      "boundaries/dependencies": [
-        "error",
-        {
-          default: "disallow",
-          policies: [
-            ...Object.entries(APP_LAYERS)
-              .filter(([, types]) => types.length > 0)
-              .map(([type, types]) => ({ from: { element: { type } }, allow: { to: { element: { types } } } })),
-            {
-              from: { element: { types: ["screens", "components", "atoms"] } },
-              allow: { to: { element: { types: ["storage", "services"] } }, dependency: { kind: "type" } },
-            },
-          ],
-        },
-      ],
       "no-restricted-imports": ["error", { patterns: [neverShipped, phoneAdapters] }],
       "no-restricted-globals": ["error", "fetch", "window", "document"],
       "no-restricted-syntax": [

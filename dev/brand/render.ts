@@ -5,6 +5,7 @@ import sharp from "sharp";
 const SOURCES = import.meta.dirname;
 const ASSETS = path.join(SOURCES, "../../app/src/assets/brand");
 const CAMERA = path.join(SOURCES, "../stand-ins/camera");
+const SCENES = ["welcome", "nickname", "health", "motion", "notices", "footprints", "stop-to-look"];
 const CRISP_WEBP = { quality: 88, smartSubsample: true };
 
 const drawing = (name: string, width: number) => sharp(path.join(SOURCES, `${name}.svg`)).resize(width);
@@ -18,8 +19,10 @@ await Promise.all([
   drawing("notification", 96).toFile(asset("notification.png")),
   drawing("logo", 1024).toFile(asset("splash.png")),
   drawing("logo", 192).toFile(asset("logo.png")),
-  drawing("welcome", 1080).webp(CRISP_WEBP).toFile(asset("welcome.webp")),
-  drawing("footprints", 1080).webp(CRISP_WEBP).toFile(asset("footprints.webp")),
-  drawing("stop-to-look", 1080).webp(CRISP_WEBP).toFile(asset("stop-to-look.webp")),
+  ...SCENES.map((name) =>
+    drawing(name, 1080)
+      .webp(CRISP_WEBP)
+      .toFile(asset(`${name}.webp`)),
+  ),
   sharp(path.join(CAMERA, "street.svg")).webp(CRISP_WEBP).toFile(path.join(CAMERA, "street.webp")),
 ]);

@@ -1,4 +1,3 @@
-import { logFailure } from "@/utils/errors";
 import { createSignal } from "@/utils/signal";
 
 export const appIsRunning = createSignal(true);
@@ -7,6 +6,5 @@ export const appIsRunning = createSignal(true);
 export async function whileAppIsClosed(work: () => Promise<void> = () => Promise.resolve()): Promise<void> {
   appIsRunning.set(false);
   await new Promise((resolve) => setTimeout(resolve, 200));
-  await work().catch(logFailure);
-  appIsRunning.set(true);
+  await work().finally(() => appIsRunning.set(true));
 }

@@ -15,15 +15,15 @@ import { Note } from "./kit";
 export function ControlPanel() {
   return (
     <ScrollView testID="controls" contentContainerStyle={styles.sections}>
-      <Note>These controls stand in for the phone's sensors and settings. The server and the databases are real.</Note>
+      <Note>These stand in for the phone's sensors and settings. The server and databases are real.</Note>
       <WalkerControls />
       <StepControls />
-      <PositionControls />
       <QrControls />
       <FootprintsControls />
       <ArControls />
-      <MapControls />
       <NoticeControls />
+      <PositionControls />
+      <MapControls />
       <TimeControls />
       <NetworkControls />
       <PermissionControls />
@@ -31,4 +31,4 @@ export function ControlPanel() {
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: 8, padding: 12 } });
+const styles = StyleSheet.create({ sections: { gap: 6, padding: 12 } });

@@ -6,7 +6,7 @@ import { services } from "../stand-ins/services";
 import { startTime } from "../stand-ins/time";
 import { appIsRunning } from "./app-switch";
 import { ControlPanel } from "./control-panel";
-import { Note, Section } from "./kit";
+import { Action, Note, Section } from "./kit";
 import { NotificationBanners } from "./notification-banners";
 import { PhoneFrame } from "./phone-frame";
 import { SystemScreens } from "./system-screens";
@@ -20,6 +20,9 @@ function ControlDrawer() {
   return (
     <>
       <View style={[StyleSheet.absoluteFill, styles.drawer, !open && styles.closed]}>
+        <View style={styles.wayBack}>
+          <Action label="Back to the app" active onPress={() => setOpen(false)} />
+        </View>
         <ControlPanel />
       </View>
       <Pressable
@@ -30,7 +33,7 @@ function ControlDrawer() {
         onPress={() => setOpen(!open)}
         style={styles.handle}
       >
-        <Text style={styles.grip}>⋮</Text>
+        <Text style={styles.grip}>Controls</Text>
       </Pressable>
     </>
   );
@@ -74,18 +77,21 @@ export function Preview() {
 
 const styles = StyleSheet.create({
   desk: { flex: 1, flexDirection: "row", justifyContent: "center", backgroundColor: "#262B35" },
-  side: { flexShrink: 1, width: 560, marginLeft: 16 },
-  drawer: { paddingTop: 48, backgroundColor: "#262B35" },
+  side: { flexShrink: 1, width: 640, marginLeft: 16 },
+  wayBack: { alignItems: "flex-start", paddingTop: 48, paddingHorizontal: 12 },
+  drawer: { backgroundColor: "#262B35" },
   closed: { display: "none" },
   handle: {
     position: "absolute",
     right: 0,
     top: "38%",
-    width: 12,
-    paddingVertical: 14,
+    width: 14,
+    height: 64,
+    alignItems: "center",
+    justifyContent: "center",
     borderTopLeftRadius: 6,
     borderBottomLeftRadius: 6,
     backgroundColor: "#4D5566",
   },
-  grip: { color: "#FFFFFF", textAlign: "center" },
+  grip: { width: 64, color: "#FFFFFF", fontSize: 10, textAlign: "center", transform: [{ rotate: "-90deg" }] },
 });

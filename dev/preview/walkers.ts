@@ -5,7 +5,6 @@ import { openSession } from "@/domain/session/open-session";
 import { syncEverything } from "@/domain/sync/sync";
 import { PERMISSION_NAMES } from "@/services/permissions";
 import { listUnlockedPhotos, markCelebrated } from "@/storage/unlocked-photos";
-import { logFailure } from "@/utils/errors";
 import { phone, resetMemory } from "../stand-ins/phone";
 import { services } from "../stand-ins/services";
 import { returnToRealTime } from "../stand-ins/time";
@@ -39,8 +38,8 @@ export async function loadSeasonedWalker(): Promise<void> {
   const session = await openSession(services);
   await changeProfile(session, { nickname: "うみかぜ" });
   await finishOnboarding(session);
-  await syncEverything(session);
-  await collectSeasonedStamps(session).catch(logFailure);
+  if (!(await syncEverything(session))) throw new Error("The sync failed. Check that the server is running.");
+  await collectSeasonedStamps(session);
   await addSeasonedSpots(session);
   await recordPastWalks(session);
   const photos = await listUnlockedPhotos(session.db);

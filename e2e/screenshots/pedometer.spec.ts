@@ -12,8 +12,9 @@ test("a first launch with every permission refused", async ({ app, language }) =
   await app.phone.getByRole("textbox").fill("あいうえおかきくけこさし");
   await press(t("onboarding.next"));
   for (const name of ["health", "motion", "notifications"]) {
+    await expect(app.text(t(`onboarding.${name}.title`))).toBeVisible();
     await shoot(`onboarding-${name}`);
-    await press(t("onboarding.allow"));
+    await press(t("onboarding.next"));
     await app.answerPrompt(false);
   }
   await shoot("home-not-counting");

@@ -35,3 +35,16 @@ test("a new walker goes from the first stamp to a stored entry", async ({ app, d
     },
   ]);
 });
+
+test("a refused entry form scrolls its first wrong field into view, label and all", async ({ app }) => {
+  const { t, press } = app;
+  await app.control("320 pt");
+  await app.loadSeasonedWalker();
+  await press(t("common.tabs.Campaigns"), "tab");
+  await press(/You qualify/);
+  await press(t("campaigns.enter"));
+
+  await press(t("entry.toReview"));
+
+  await expect(app.text(/^Name$/)).toBeInViewport({ ratio: 1 });
+});

@@ -14,8 +14,8 @@ test("a walk recorded in the background survives a reload and is saved with its 
   await app.control("Background");
   await app.control("Town Centre Loop");
   const route = app.controls.getByRole("button", { name: "Town Centre Loop" });
-  await expect(route).toHaveAttribute("aria-selected", "true");
-  await expect(route).toHaveAttribute("aria-selected", "false", { timeout: 120_000 });
+  await expect(route).toHaveAttribute("aria-pressed", "true");
+  await expect(route).toHaveAttribute("aria-pressed", "false", { timeout: 120_000 });
   await page.reload();
   await app.press(/^Recording footprints/);
   await app.press("Record footprints", "switch");

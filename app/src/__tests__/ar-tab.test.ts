@@ -18,7 +18,7 @@ test("a rough fix at the spot says that the position is still being found", asyn
   const phone = phoneAtArSpot();
   phone.location.moveTo(southOfSpot(5), 65);
   await openArTab(phone);
-  expect(screen.getByText(/^Finding your position/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Finding your location/)).toBeOnTheScreen();
   expect(startButton()).toBeDisabled();
 });
 
@@ -54,7 +54,7 @@ test.each([
   ["Location is not allowed", (phone) => phone.permissions.location.set("denied")],
   ["Adding photos is not allowed", (phone) => phone.permissions.photos.set("denied")],
   ["Location is switched off", (phone) => phone.location.precisionSetting.set("off")],
-  ["Your location is only approximate", (phone) => phone.location.precisionSetting.set("approximate")],
+  ["Precise location is needed", (phone) => phone.location.precisionSetting.set("approximate")],
 ])("“%s” keeps AR closed and offers the settings", async (reason, arrange) => {
   const phone = phoneAtArSpot();
   arrange(phone);
@@ -108,7 +108,7 @@ test("spots that have never been fetched are not taken for none", async () => {
   const phone = phoneAtArSpot();
   phone.online.set(false);
   await openArTab(phone);
-  expect(await screen.findByText("The AR spots have not arrived yet")).toBeOnTheScreen();
+  expect(await screen.findByText("Not downloaded yet")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
 });
 

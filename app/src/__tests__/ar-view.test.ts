@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { displayPicture, openArTab, openArView, phoneAtArSpot, southOfSpot, startAr } from "@/test/ar";
 import { aSpot } from "@/test/examples";
-import { happen, press, restartApp } from "@/test/open-app";
+import { happen, press, restartApp, TAB } from "@/test/open-app";
 
 const SAFETY = "Stop walking and check your surroundings";
 const FOUND = "Tap the picture to read its story";
@@ -36,7 +36,7 @@ describe("the safety overlay", () => {
     const phone = phoneAtArSpot();
     await openArView(phone);
     await restartApp(phone);
-    await press("AR", "tab");
+    await press("AR", TAB);
     await screen.findByRole("button", { name: "Start AR", disabled: false });
     await press("Start AR");
     expect(await screen.findByText(SAFETY)).toBeOnTheScreen();

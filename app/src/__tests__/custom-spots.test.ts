@@ -2,7 +2,7 @@ import { city } from "@machiayumi/contract";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { saveCustomSpot } from "@/domain/map/custom-spots";
 import { aCustomSpot, eastOfCentre } from "@/test/map";
-import { happen, press, restartApp } from "@/test/open-app";
+import { happen, press, restartApp, TAB } from "@/test/open-app";
 import { openMap } from "@/test/open-map";
 import { createTestPhone } from "@/test/test-phone";
 
@@ -27,7 +27,7 @@ test("the tip about the long press stays away once it is closed", async () => {
   await screen.findByText(TIP);
   await press("Close");
   await restartApp(phone);
-  await press("Map", "tab");
+  await press("Map", TAB);
   await happen();
   expect(screen.queryByText(TIP)).not.toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test("a spot can be added with plain taps", async () => {
 
 test("a spot can be added without touching the map", async () => {
   await press("Add");
-  await press("Use my position");
+  await press("Use my location");
   await typeName("Here");
   await press("Save");
   await waitFor(() => expect(phone.map.markers()).toMatchObject([city.centre]));

@@ -1,7 +1,7 @@
 import { HOUR_MS } from "@machiayumi/contract";
 import { screen, waitFor } from "@testing-library/react-native";
 import { startRecording } from "@/domain/footprints/recording";
-import { happen, openApp, press } from "@/test/open-app";
+import { happen, openApp, press, TAB } from "@/test/open-app";
 import { createWalkingPhone } from "@/test/walking-phone";
 
 const SWITCH = "Record footprints";
@@ -12,7 +12,7 @@ const findSwitch = (checked) => screen.findByRole("switch", { name: SWITCH, chec
 
 async function openFootprints(phone = createWalkingPhone()) {
   await openApp(phone);
-  await press("Footprints", "tab");
+  await press("Footprints", TAB);
   await screen.findByRole("switch", { name: SWITCH });
   return phone;
 }
@@ -45,13 +45,13 @@ describe("the switch", () => {
     await openFootprints();
     await toggle();
     await press("Start recording");
-    await screen.findByText(/^Looking for your position/);
+    await screen.findByText(/^Finding your location/);
     await toggle();
     await findSwitch(false);
 
     await toggle();
 
-    expect(await screen.findByText(/^Looking for your position/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Finding your location/)).toBeOnTheScreen();
   });
 
   test("approximate location is explained, with the way to the settings", async () => {
@@ -101,7 +101,7 @@ describe("while recording", () => {
     await openApp(phone);
 
     await press("Settings");
-    await press("日本語", "tab");
+    await press("日本語", TAB);
 
     await waitFor(() => expect(phone.tracker.notification.get().title).toBe("あしあとを記録しています"));
   });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { aRoute, aSpot } from "@/test/examples";
 import { eastOfCentre } from "@/test/map";
 import { happen, press } from "@/test/open-app";
@@ -124,6 +125,11 @@ describe("Measure", () => {
     expect(screen.getByText("1.00 km")).toBeOnTheScreen();
   });
 
+  test("says the distance to a screen reader", async () => {
+    await measure(0, 300);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("300 m");
+  });
+
   test("Undo takes back the last point", async () => {
     await measure(0, 300, 800);
     await press("Undo");
@@ -148,7 +154,7 @@ describe("the walker's position", () => {
     const phone = createTestPhone();
     phone.location.moveTo(eastOfCentre(900));
     await openMap(phone);
-    await press("Show my position");
+    await press("Show my location");
     const there = eastOfCentre(900);
     await waitFor(() => expect(phone.map.shown()).toMatchObject({ me: there, camera: { centre: there } }));
   });
@@ -157,7 +163,7 @@ describe("the walker's position", () => {
     const phone = createTestPhone();
     phone.permissions.location.set("denied");
     await openMap(phone);
-    await press("Show my position");
+    await press("Show my location");
     expect(await screen.findByRole("button", { name: "Open settings" })).toBeOnTheScreen();
   });
 });

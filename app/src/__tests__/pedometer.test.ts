@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from "@machiayumi/contract";
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { aMilestone } from "@/test/examples";
-import { happen, openApp, press, pullToRefresh, restartApp } from "@/test/open-app";
+import { happen, openApp, press, pullToRefresh, restartApp, TAB } from "@/test/open-app";
 import { at, createTestPhone, onboard, TODAY } from "@/test/test-phone";
 
 async function openAfterWalking(dailySteps, phone = createTestPhone()) {
@@ -81,7 +81,7 @@ describe("Step History", () => {
   test("totals 30 days, and averages over those since install", async () => {
     await openAfterWalking(Array(10).fill(3000));
     await press(/^Step History/);
-    await press("30 days", "tab");
+    await press("30 days", TAB);
     expect(await screen.findByLabelText("Total, 30,000 steps")).toBeOnTheScreen();
     expect(screen.getByLabelText("Daily average, 3,000 steps")).toBeOnTheScreen();
   });
@@ -129,5 +129,21 @@ describe("the album", () => {
 
     expect(await screen.findByRole("heading", { name: "Castle" })).toBeOnTheScreen();
     expect(JSON.stringify(screen.getByLabelText("Castle").props.source)).toContain("file:///kept/");
+  });
+
+  test.each([
+    ["the connection returns", (phone) => phone.online.set(true)],
+    ["a minute has passed", (phone) => phone.clock.advance(MINUTE_MS)],
+  ])("loads a photo that failed again once %s", async (_when, recover) => {
+    const phone = await openAfterWalking([2500], phoneWithMilestones());
+    await press("See the album");
+    await happen(() => phone.online.set(false));
+    await press(/Castle/);
+    await fireEvent(await screen.findByLabelText("Castle"), "error", { nativeEvent: { error: "Offline" } });
+    expect(screen.queryByLabelText("Castle")).toBeNull();
+
+    await happen(() => recover(phone));
+
+    expect(screen.getByLabelText("Castle")).toBeOnTheScreen();
   });
 });

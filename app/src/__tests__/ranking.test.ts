@@ -1,7 +1,7 @@
 import { DAY_MS, SECOND_MS } from "@machiayumi/contract";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
-import { happen, openApp, press, restartApp } from "@/test/open-app";
+import { happen, openApp, press, restartApp, TAB } from "@/test/open-app";
 import { createTestPhone, TODAY } from "@/test/test-phone";
 
 function cityWith(stepsByNickname) {
@@ -33,7 +33,7 @@ test("my row is pinned outside the top 100, with steps not yet sent and the way 
 
 test("a period shows its dates and its number of walkers", async () => {
   await openRanking(cityWith({ Aya: 900, Ben: 700 }));
-  await press("This week", "tab");
+  await press("This week", TAB);
   expect(await screen.findByText("Mon, Mar 8 – Sun, Mar 14")).toBeOnTheScreen();
   expect(screen.getByText("2 walkers")).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test("Home's button shows today's rank", async () => {
 
 test("an empty ranking says so", async () => {
   await openRanking(cityWith({}));
-  expect(await screen.findByText("Nobody's steps have arrived yet")).toBeOnTheScreen();
+  expect(await screen.findByText("Nobody is ranked yet")).toBeOnTheScreen();
 });
 
 test("a walker who opts out leaves the list and still sees it", async () => {
@@ -79,6 +79,27 @@ test("yesterday's list outlives a restart, under yesterday's date", async () => 
 
   expect(await screen.findByText("This is the ranking for Wed, Mar 10.")).toBeOnTheScreen();
   expect(screen.getByText("Aya")).toBeOnTheScreen();
+});
+
+test("my cached row says how far it is behind Home", async () => {
+  const phone = await openRanking(cityWith({ Aya: 900 }), 500);
+  await screen.findByLabelText(/^You, No. 2/);
+  await happen(() => phone.online.set(false));
+
+  await happen(() => phone.walk(120));
+
+  expect(await screen.findByText("120 steps not counted yet")).toBeOnTheScreen();
+});
+
+test("a ranking that the phone cannot store says so, and does not load for ever", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const phone = await openRanking(cityWith({ Aya: 900 }));
+  await screen.findByText("Aya");
+  jest.spyOn(phone.db, "write").mockRejectedValue(new Error("disk is full"));
+
+  await press("This week", TAB);
+
+  expect(await screen.findByText("The ranking could not be updated")).toBeOnTheScreen();
 });
 
 test("with nothing cached, a server that takes over ten seconds counts as offline", async () => {

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
-import { happen, openApp, press, restartApp } from "@/test/open-app";
+import { Platform } from "react-native";
+import { happen, openApp, press, restartApp, TAB } from "@/test/open-app";
 import { createTestPhone } from "@/test/test-phone";
 
 async function openSettings(phone = createTestPhone()) {
@@ -42,10 +43,10 @@ test("a nickname that cannot be stored says so and stays in its field", async ()
 
 test("the chosen language outlives a restart", async () => {
   const phone = await openSettings();
-  await press("日本語", "tab");
+  await press("日本語", TAB);
   await screen.findByRole("heading", { name: "設定" });
   await restartApp(phone);
-  expect(await screen.findByRole("tab", { name: "ホーム" })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB, { name: "ホーム" })).toBeOnTheScreen();
 });
 
 test("it shows how many days wait, and then when they reached the city", async () => {
@@ -64,9 +65,24 @@ test("connecting health data after a refusal leads to the health settings", asyn
   const phone = createTestPhone();
   phone.permissions.health.set("denied");
   await openSettings(phone);
-  await press(/^Connect health data/);
+  await press(/^Link (Apple Health|Health Connect)/);
   await press("Open settings");
   await waitFor(() => expect(phone.system.opened.get()).toEqual(["settings"]));
+});
+
+test("the health store goes by the name that it has on this phone", async () => {
+  const phone = await openSettings();
+  await happen(() => phone.walk(100));
+  await press("日本語", TAB);
+  const name = { ios: "ヘルスケア", android: "ヘルスコネクト" }[Platform.OS];
+  expect(await screen.findByLabelText(`歩数の取得元, ${name}`)).toBeOnTheScreen();
+});
+
+test("a health store that already gives the steps is not offered for linking", async () => {
+  const phone = await openSettings();
+  await screen.findByText(/^Link /);
+  await happen(() => phone.walk(100));
+  await waitFor(() => expect(screen.queryByText(/^Link /)).toBeNull());
 });
 
 test("Android's recorder can be switched off", async () => {

@@ -24,6 +24,9 @@ import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// iOS can take a swipe from anywhere as "back". Where a finger pans, only a swipe from the edge may be.
+const PANNED = { fullScreenGestureEnabled: false };
+
 export function ScreenStack() {
   const { onboarded } = useWalker();
   const animation = useReducedMotion() ? "none" : "default";
@@ -35,15 +38,15 @@ export function ScreenStack() {
           <Stack.Screen name="StepHistory" component={StepHistoryScreen} />
           <Stack.Screen name="Ranking" component={RankingScreen} />
           <Stack.Screen name="Album" component={AlbumScreen} />
-          <Stack.Screen name="AlbumPhoto" component={AlbumPhotoScreen} />
+          <Stack.Screen name="AlbumPhoto" component={AlbumPhotoScreen} options={PANNED} />
           <Stack.Screen name="SpotList" component={SpotListScreen} />
           <Stack.Screen name="Routes" component={RoutesScreen} />
           <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
           <Stack.Screen name="QrScan" component={QrScanScreen} />
           <Stack.Screen name="CampaignDetail" component={CampaignDetailScreen} />
           <Stack.Screen name="CampaignEntry" component={CampaignEntryScreen} />
-          <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
-          <Stack.Screen name="ArView" component={ArViewScreen} />
+          <Stack.Screen name="WalkDetail" component={WalkDetailScreen} options={PANNED} />
+          <Stack.Screen name="ArView" component={ArViewScreen} options={PANNED} />
           <Stack.Screen name="Notices" component={NoticesScreen} />
           <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

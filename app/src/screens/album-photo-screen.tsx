@@ -29,7 +29,7 @@ export function AlbumPhotoScreen({ route }: ScreenProps<"AlbumPhoto">) {
         <IconButton icon="chevron-left" label={t("album.previous")} {...turnBy(-1)} />
         <IconButton icon="chevron-right" label={t("album.next")} {...turnBy(1)} />
       </TitleBar>
-      <PhotoViewer key={shownId} path={photo.milestone.imageUrl} alt={textIn(language, photo.milestone, "title")} />
+      <PhotoViewer key={shownId} path={photo.milestone.imageUrl} label={textIn(language, photo.milestone, "title")} />
       <PhotoCaption photo={photo} />
     </NightScreen>
   );

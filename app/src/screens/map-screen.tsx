@@ -14,6 +14,7 @@ import { PlaceChooser } from "@/components/spot/place-chooser";
 import type { ScreenProps } from "@/constants/routes";
 import { blankCustomSpot } from "@/domain/map/custom-spots";
 import { placesAt } from "@/domain/map/places";
+import { useBackButton } from "@/hooks/display/use-back-button";
 import { BROWSING, useMapMode } from "@/hooks/map/use-map-mode";
 import { usePlaces } from "@/hooks/map/use-places";
 import { useSession } from "@/hooks/session/use-session";
@@ -32,6 +33,7 @@ export function MapScreen({ route: { params } }: ScreenProps<"Map">) {
   const measured = mode.name === "measuring" ? mode.points : undefined;
   const takesPlaces = mode.name === "measuring" || mode.name === "adding";
   const hasCard = takesPlaces || featured.place !== undefined || featured.route !== undefined;
+  useBackButton(hasCard, browse);
 
   function openMarker(markerId: string) {
     const place = all.find(({ id }) => id === markerId);

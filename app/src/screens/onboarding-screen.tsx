@@ -1,10 +1,9 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
-import { BackHandler } from "react-native";
+import { useState } from "react";
 import { NicknamePage } from "@/components/onboarding/nickname-page";
 import { ONBOARDING_PAGES } from "@/components/onboarding/onboarding-page";
 import { PermissionPage } from "@/components/onboarding/permission-page";
 import { WelcomePage } from "@/components/onboarding/welcome-page";
+import { useBackButton } from "@/hooks/display/use-back-button";
 import { useFinishOnboarding } from "@/hooks/profile/use-profile";
 
 export function OnboardingScreen() {
@@ -13,16 +12,7 @@ export function OnboardingScreen() {
   const page = ONBOARDING_PAGES[index] ?? "welcome";
   const goOn = () => (index === ONBOARDING_PAGES.length - 1 ? finish.mutate() : setIndex(index + 1));
 
-  useFocusEffect(
-    useCallback(() => {
-      if (index === 0) return;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        setIndex(index - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [index]),
-  );
+  useBackButton(index > 0, () => setIndex(index - 1));
 
   if (page === "welcome") return <WelcomePage onDone={goOn} />;
   if (page === "nickname") return <NicknamePage onDone={goOn} />;

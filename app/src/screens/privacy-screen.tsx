@@ -5,6 +5,7 @@ import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
 import { Screen } from "@/components/layout/screen";
+import { useHealthName } from "@/hooks/display/use-health-name";
 
 const TOPICS = [
   { topic: "health", icon: "heart-pulse" },
@@ -17,6 +18,7 @@ const TOPICS = [
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
+  const health = useHealthName();
   return (
     <Screen title={t("privacy.title")}>
       {TOPICS.map(({ topic, icon }) => (
@@ -27,7 +29,7 @@ export function PrivacyScreen() {
               {t(`privacy.${topic}.title`)}
             </Text>
           </Row>
-          <Text>{t(`privacy.${topic}.body`, { days: ENTRY_RETENTION_DAYS })}</Text>
+          <Text>{t(`privacy.${topic}.body`, { days: ENTRY_RETENTION_DAYS, health })}</Text>
         </Panel>
       ))}
     </Screen>

@@ -9,8 +9,9 @@ import { OwnStanding } from "@/components/ranking/own-standing";
 import { ParticipationButton } from "@/components/ranking/participation-button";
 import { RankingRow } from "@/components/ranking/ranking-row";
 import { RankingSummary } from "@/components/ranking/ranking-summary";
+import { Banner } from "@/components/status/banner";
+import { OfflinePanel } from "@/components/status/offline-panel";
 import { Spinner } from "@/components/status/spinner";
-import { StatusPanel } from "@/components/status/status-panel";
 import { splitStandings } from "@/domain/ranking/standings";
 import { useLargeText } from "@/hooks/display/use-large-text";
 import { useRanking } from "@/hooks/ranking/use-ranking";
@@ -18,7 +19,7 @@ import { useRanking } from "@/hooks/ranking/use-ranking";
 export function RankingScreen() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>("day");
-  const { ranking, isOffline, refresh } = useRanking(period);
+  const { ranking, isOffline, hasFailed, refresh } = useRanking(period);
   const { podium, rest } = splitStandings(ranking?.entries ?? [], { podiumPlaces: useLargeText() ? 0 : 3 });
 
   return (
@@ -44,15 +45,18 @@ export function RankingScreen() {
         onChange={setPeriod}
       />
       {isOffline && <PendingNote field="rankingOptOut" />}
-      {ranking && <RankingSummary ranking={ranking} leaders={podium} isOffline={isOffline} />}
-      {ranking === null && !isOffline && <Spinner />}
-      {ranking === null && isOffline && (
-        <StatusPanel
-          icon="cloud-off-outline"
-          title={t("common.offline")}
-          message={t("ranking.offlineHint")}
-          action={{ label: t("common.retry"), kind: "secondary", busy: refresh.refreshing, onPress: refresh.onRefresh }}
+      {hasFailed && (
+        <Banner
+          tone="error"
+          title={t("ranking.failed")}
+          message={t("common.failed")}
+          action={{ label: t("common.retry"), busy: refresh.refreshing, onPress: refresh.onRefresh }}
         />
+      )}
+      {ranking && <RankingSummary ranking={ranking} leaders={podium} isOffline={isOffline} />}
+      {ranking === null && !isOffline && !hasFailed && <Spinner />}
+      {ranking === null && isOffline && (
+        <OfflinePanel message={t("ranking.offlineHint")} busy={refresh.refreshing} onRetry={refresh.onRefresh} />
       )}
     </ListScreen>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ListScreen } from "@/components/layout/screen";
-import { NoContent } from "@/components/map/no-content";
 import { RouteTile } from "@/components/route/route-tile";
+import { NoContent } from "@/components/status/no-content";
 import { useContent } from "@/hooks/content/use-content";
 
 export function RoutesScreen() {

@@ -5,7 +5,7 @@ import { arPlaces, type ArPlace } from "@/domain/ar/gate";
 import { useSignal } from "@/hooks/phone/use-signal";
 import { turnPhoneBy } from "../../stand-ins/camera/street";
 import { phone } from "../../stand-ins/phone";
-import { Action, Choice, Note, Section, Toggle } from "../kit";
+import { Action, Choice, Fold, Note, Toggle } from "../kit";
 import { useCityContent } from "../use-city-content";
 
 const BEARINGS = { north: 0, east: 90, south: 180, west: 270 };
@@ -43,12 +43,12 @@ function AimControls() {
   );
 }
 
-function GallerySection() {
+function Gallery() {
   const photos = useSignal(phone.gallery.photos);
   return (
-    <Section title="The phone's gallery">
+    <>
       <Toggle label="Saving fails" signal={phone.gallery.isFull} />
-      <Note>Photos taken in AR stay here until the page is reloaded.</Note>
+      <Note>The phone's gallery: photos taken in AR stay here until the page is reloaded.</Note>
       {photos.map((uri, index) => (
         <Image
           key={index}
@@ -58,24 +58,22 @@ function GallerySection() {
           style={styles.photo}
         />
       ))}
-    </Section>
+    </>
   );
 }
 
 export function ArControls() {
   const places = arPlaces(useCityContent("spots"), useCityContent("arAssets"), null);
   return (
-    <>
-      <Section title="AR">
-        {places.map((place) => (
-          <PlaceActions key={place.asset.id} place={place} />
-        ))}
-        <AimControls />
-        <Choice options={{ Compass: true, "No compass": false }} signal={phone.heading.hasCompass} />
-        <Action label="Camera fails" onPress={() => phone.camera.running.get()?.onError?.()} />
-      </Section>
-      <GallerySection />
-    </>
+    <Fold title="AR" summary="Stand at a spot, and aim the camera">
+      {places.map((place) => (
+        <PlaceActions key={place.asset.id} place={place} />
+      ))}
+      <AimControls />
+      <Choice options={{ Compass: true, "No compass": false }} signal={phone.heading.hasCompass} />
+      <Action label="Camera fails" onPress={() => phone.camera.running.get()?.onError?.()} />
+      <Gallery />
+    </Fold>
   );
 }
 

@@ -5,7 +5,7 @@ import { fixesAlong } from "@/test/walks";
 import { phone } from "../../stand-ins/phone";
 import { services } from "../../stand-ins/services";
 import { hurryPhoneClock } from "../../stand-ins/time";
-import { Action, Note, Section } from "../kit";
+import { Action, Fold, Note } from "../kit";
 import { useCityContent } from "../use-city-content";
 
 const TICK_MS = 200;
@@ -39,7 +39,7 @@ export function FootprintsControls() {
   }, [walking]);
 
   return (
-    <Section title="Walk a route">
+    <Fold title="Footprints" summary="Walk along a route">
       {shortestFirst.map((route) => (
         <Action
           key={route.id}
@@ -51,6 +51,6 @@ export function FootprintsControls() {
       <Note>
         Turn footprints on first. The phone goes at a walker's pace while its own clock runs fast. Press again to stop.
       </Note>
-    </Section>
+    </Fold>
   );
 }

@@ -5,7 +5,7 @@ import { phone } from "../../stand-ins/phone";
 import { publishNotice, pushNotice, withdrawNotices } from "../../stand-ins/push/scripted-notices";
 import { services } from "../../stand-ins/services";
 import { appIsRunning } from "../app-switch";
-import { Action, Note, Section } from "../kit";
+import { Action, Fold, Note } from "../kit";
 
 async function pushToClosedApp() {
   appIsRunning.set(false);
@@ -22,13 +22,13 @@ export function NoticeControls() {
   const isAllowed = useSignal(phone.permissions.notifications) === "granted";
   const isRunning = useSignal(appIsRunning);
   return (
-    <Section title="Notices">
+    <Fold title="Notices" summary="Send one from the city">
       <Action label="Send a notice" onPress={pushNotice} />
       <Action label="Close the app and send one" onPress={pushToClosedApp} />
       <Action label="Let the background check find one" onPress={findInBackground} />
       <Action label="Withdraw the sent notices" onPress={withdrawNotices} />
       {!isAllowed && <Note>Notifications are not allowed, so no banner will appear.</Note>}
       {!isRunning && <Note>The app is closed. Tap a banner, or restart the app.</Note>}
-    </Section>
+    </Fold>
   );
 }

@@ -1,7 +1,7 @@
 import { city, offsetPosition } from "@machiayumi/contract";
 import { useSignal } from "@/hooks/phone/use-signal";
 import { phone } from "../../stand-ins/phone";
-import { Action, Note, Section } from "../kit";
+import { Action, Fold, Note } from "../kit";
 
 const MOVES = { north: { northM: 50 }, east: { eastM: 50 }, south: { northM: -50 }, west: { eastM: -50 } };
 
@@ -9,7 +9,7 @@ export function PositionControls() {
   const position = useSignal(phone.location.position);
   const { moveTo } = phone.location;
   return (
-    <Section title="Position">
+    <Fold title="Location" summary="Move, or change the accuracy">
       {Object.entries(MOVES).map(([direction, offset]) => (
         <Action key={direction} label={`50 m ${direction}`} onPress={() => moveTo(offsetPosition(position, offset))} />
       ))}
@@ -25,6 +25,6 @@ export function PositionControls() {
       <Note>
         {position.lat.toFixed(5)}, {position.lng.toFixed(5)}
       </Note>
-    </Section>
+    </Fold>
   );
 }

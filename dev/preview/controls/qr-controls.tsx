@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useSignal } from "@/hooks/phone/use-signal";
 import { createSignal } from "@/utils/signal";
 import { phone } from "../../stand-ins/phone";
-import { Action, Note, Section } from "../kit";
+import { Action, Fold, Note } from "../kit";
 import { useCityContent } from "../use-city-content";
 
 /** A code that is held up until the app's scanner has seen it. */
@@ -45,7 +45,7 @@ export function QrControls() {
   }, [held, isScanning]);
 
   return (
-    <Section title="QR codes">
+    <Fold title="QR codes" summary="Collect a stamp, or open a spot">
       <Action label="Campaign codes" active={list === "campaign"} onPress={() => setList("campaign")} />
       <Action label="Spot codes" active={list === "spot"} onPress={() => setList("spot")} />
       <Action label="Show an unrelated code" onPress={() => heldCode.set("https://example.com/menu")} />
@@ -62,6 +62,6 @@ export function QrControls() {
               at={spot}
             />
           ))}
-    </Section>
+    </Fold>
   );
 }

@@ -53,7 +53,13 @@ export function Street({ ref }: { ref: Ref<ViewInstance> }) {
       <View style={[StyleSheet.absoluteFill, styles.ground, { top: horizon }]} />
       {[north - width, north].map((left, index) => (
         <View key={index} style={[styles.turn, { left, top: horizon - height / 2, width, height }]}>
-          <Image source={panorama} alt="" contentFit="fill" loading="eager" style={StyleSheet.absoluteFill} />
+          <Image
+            source={panorama}
+            accessibilityLabel=""
+            contentFit="fill"
+            loading="eager"
+            style={StyleSheet.absoluteFill}
+          />
         </View>
       ))}
     </View>

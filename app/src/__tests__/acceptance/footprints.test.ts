@@ -1,12 +1,12 @@
 import { pathLengthM } from "@machiayumi/contract";
 import { screen, waitFor } from "@testing-library/react-native";
-import { happen, openApp, press } from "@/test/open-app";
+import { happen, openApp, press, TAB } from "@/test/open-app";
 import { createWalkingPhone } from "@/test/walking-phone";
 
 test("Footprint recording", async () => {
   const phone = createWalkingPhone();
   await openApp(phone);
-  await press("Footprints", "tab");
+  await press("Footprints", TAB);
   await press("Record footprints", "switch");
   await press("Start recording");
   await screen.findByText("Recording footprints");

@@ -1,7 +1,7 @@
 import { city } from "@machiayumi/contract";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { addCustomSpots, eastOfCentre } from "@/test/map";
-import { happen, press, restartApp } from "@/test/open-app";
+import { happen, press, restartApp, TAB } from "@/test/open-app";
 import { openMap } from "@/test/open-map";
 import { createTestPhone } from "@/test/test-phone";
 
@@ -17,7 +17,7 @@ test("Custom spot", async () => {
 
   await waitFor(() => expect(phone.map.markers()).toMatchObject([benchMarker]));
   await restartApp(phone);
-  await press("Map", "tab");
+  await press("Map", TAB);
   await waitFor(() => expect(phone.map.markers()).toMatchObject([benchMarker]));
   await happen(() => phone.map.shown().onPressMarker(phone.map.markers()[0].id));
   expect(await screen.findByRole("heading", { name: "Bench" })).toBeOnTheScreen();

@@ -7,7 +7,7 @@ test("Health fallback", async () => {
   const phone = createTestPhone();
   phone.permissions.answerWith((name) => name !== "health");
   await launchApp(phone);
-  for (const button of ["I understand", "Next", "Continue", "Continue", "Continue"]) await press(button);
+  for (const button of ["I understand", "Continue", "Continue", "Continue", "Continue"]) await press(button);
   await screen.findByText("0 steps");
 
   await happen(() => phone.walk(100));
@@ -44,5 +44,5 @@ test("Ranking offline", async () => {
 
   expect(await screen.findByText("Toshi")).toBeOnTheScreen();
   expect(screen.getByText("This list is from Mar 10 09:41.")).toBeOnTheScreen();
-  expect(screen.getByText("You are offline")).toBeOnTheScreen();
+  expect(screen.getByText("Offline – try again later")).toBeOnTheScreen();
 });

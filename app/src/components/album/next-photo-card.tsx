@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconDisc } from "@/components/display/icon-disc";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import { Touchable } from "@/components/form/touchable";
 import { Panel } from "@/components/layout/panel";
@@ -18,7 +19,9 @@ function TowardsNext({ next, total }: { next: Milestone; total: number }) {
   const remaining = Math.max(0, next.thresholdSteps - total);
   return (
     <Row gap={GUTTER}>
-      <LockedPicture path={next.imageUrl} style={styles.thumbnail} />
+      <Ornament>
+        <LockedPicture path={next.imageUrl} style={styles.thumbnail} />
+      </Ornament>
       <View style={styles.texts}>
         <Text variant="strong">
           {`${t("album.toNext")} `}
@@ -40,7 +43,9 @@ function AllCollected({ total }: { total: number }) {
   const { t } = useTranslation();
   return (
     <Row gap={GUTTER}>
-      <IconDisc name="trophy" size={60} color="onMedal" ground="gold" />
+      <Ornament>
+        <IconDisc name="trophy" size={60} color="onMedal" ground="gold" />
+      </Ornament>
       <View style={styles.texts}>
         <Text variant="strong">{t("album.complete")}</Text>
         <Text variant="caption" color="quiet">
@@ -67,6 +72,6 @@ export function NextPhotoCard() {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 72, height: 72, borderRadius: RADIUS },
+  thumbnail: { width: 60, height: 60, borderRadius: RADIUS },
   texts: { flex: 1, gap: 6 },
 });

@@ -1,20 +1,18 @@
 import { Zoomable, ZOOM_TYPE, type ZoomableRef } from "@likashefqet/react-native-image-zoom";
-import { Image } from "expo-image";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Picture } from "@/components/display/picture";
 import { IconButton } from "@/components/form/icon-button";
 import { GUTTER, TOUCH_TARGET } from "@/constants/layout";
-import { usePictureUri } from "@/hooks/content/use-content";
 import { useColors } from "@/hooks/display/use-colors";
 
 const ZOOMED_SCALE = 2.5;
 
 /** Zooms by pinch, by double tap and, for those who find both hard, by a button. */
-export function PhotoViewer({ path, alt }: { path: string; alt: string }) {
+export function PhotoViewer({ path, label }: { path: string; label: string }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const uri = usePictureUri(path);
   const zoomable = useRef<ZoomableRef>(null);
   const [middle, setMiddle] = useState({ x: 0, y: 0 });
   const [zoomed, setZoomed] = useState(false);
@@ -34,7 +32,12 @@ export function PhotoViewer({ path, alt }: { path: string; alt: string }) {
         onPinchEnd={() => setZoomed(true)}
         onResetAnimationEnd={() => setZoomed(false)}
       >
-        <Image source={{ uri }} alt={alt} accessible contentFit="contain" style={styles.stage} />
+        <Picture
+          path={path}
+          label={label}
+          contentFit="contain"
+          style={[styles.stage, { backgroundColor: colors.night }]}
+        />
       </Zoomable>
       <IconButton
         icon={zoomed ? "magnify-minus-outline" : "magnify-plus-outline"}

@@ -4,12 +4,12 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Dialog } from "@/components/dialog/dialog";
+import { Confetti } from "@/components/display/confetti";
 import { Picture } from "@/components/display/picture";
 import { Text } from "@/components/display/text";
 import { useMarkCelebrated, useUnlockedPhotos } from "@/hooks/album/use-album";
 import { useLanguage } from "@/hooks/display/use-language";
 import { useSession } from "@/hooks/session/use-session";
-import { Confetti } from "./confetti";
 
 /** Waits until the screen that holds it is in view, so that it never interrupts a scan, a form or the camera. */
 export function UnlockCelebration() {

@@ -1,10 +1,10 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { Text } from "@/components/display/text";
 import { pointTo, type Side } from "@/domain/ar/placement";
+import { useAnnouncement } from "@/hooks/display/use-announcement";
 import type { Sight } from "./floating-artwork";
 
 type Hint = Side | "found" | "preparing";
@@ -25,9 +25,7 @@ export function AimingHint({ pose, anchor, frame, hasCompass }: Sight & { hasCom
   );
 
   const text = t(`ar.view.${hasCompass ? hint : "noCompass"}`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   return <HintText>{text}</HintText>;
 }

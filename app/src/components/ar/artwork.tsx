@@ -23,7 +23,7 @@ export function Artwork({ asset, ...events }: { asset: ArAsset } & Pick<ImagePro
     <Image
       testID="artwork"
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       contentFit="contain"
       cachePolicy="memory-disk"

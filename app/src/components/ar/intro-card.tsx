@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Picture } from "@/components/display/picture";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
 import { GUTTER } from "@/constants/layout";
 import type { ArPlace } from "@/domain/ar/gate";
 import { useColors } from "@/hooks/display/use-colors";
-import { Artwork } from "./artwork";
 
 /** Leads the tab until the walker's position is known, since no spot is the nearest before that. */
 export function IntroCard({ places, children }: { places: ArPlace[]; children: ReactNode }) {
@@ -16,9 +16,7 @@ export function IntroCard({ places, children }: { places: ArPlace[]; children: R
   const cover = (
     <Row gap={0} style={[styles.cover, { backgroundColor: colors.hero }]}>
       {places.slice(0, 3).map(({ asset }) => (
-        <View key={asset.id} style={styles.artwork}>
-          <Artwork asset={asset} />
-        </View>
+        <Picture key={asset.id} path={asset.imageUrl} contentFit="contain" style={styles.artwork} />
       ))}
     </Row>
   );
@@ -35,5 +33,5 @@ export function IntroCard({ places, children }: { places: ArPlace[]; children: R
 
 const styles = StyleSheet.create({
   cover: { justifyContent: "center", padding: GUTTER },
-  artwork: { width: "33%", aspectRatio: 1 },
+  artwork: { width: "33%", aspectRatio: 1, backgroundColor: "transparent" },
 });

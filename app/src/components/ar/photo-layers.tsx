@@ -27,7 +27,7 @@ export function PhotoLayers({ ref, shot: { uri, frame, placement }, asset, onDra
       <Image
         testID="still"
         source={{ uri }}
-        alt=""
+        accessibilityLabel=""
         contentFit="cover"
         cachePolicy="none"
         style={StyleSheet.absoluteFill}

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { ShowOnMapButton } from "@/components/spot/show-on-map-button";
 import { Banner } from "@/components/status/banner";
+import { NoContent } from "@/components/status/no-content";
 import type { ArPlace } from "@/domain/ar/gate";
 import type { ArAccess } from "@/hooks/ar/use-ar-access";
 import { AccessRequest } from "./access-notes";
 import { IntroCard } from "./intro-card";
 import { NearestCard } from "./nearest-card";
-import { NoPlaces } from "./no-places";
 import { PlaceList } from "./place-list";
 import { StartButton } from "./start-button";
 import { WayToSpot } from "./way-to-spot";
@@ -15,7 +15,7 @@ import { WayToSpot } from "./way-to-spot";
 export function PlaceFinder({ places, access }: { places: ArPlace[]; access: ArAccess }) {
   const { t } = useTranslation();
   const [first, ...others] = places;
-  if (!first) return <NoPlaces />;
+  if (!first) return <NoContent icon="camera-outline" title={t("ar.none.title")} message={t("ar.none.message")} />;
 
   const nextStep = access.unasked.length > 0 ? <AccessRequest {...access} /> : <StartButton place={first} />;
   return (

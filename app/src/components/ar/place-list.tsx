@@ -28,7 +28,7 @@ export function PlaceList({ title, places }: { title: string; places: ArPlace[] 
           key={place.asset.id}
           leading={<PlacePicture place={place} style={styles.thumbnail} />}
           label={textIn(language, place.spot, "name")}
-          value={place.way ? distanceText(place.way.distanceM) : undefined}
+          hint={place.way ? distanceText(place.way.distanceM) : undefined}
           onPress={() => setChosenId(place.asset.id)}
         />
       ))}

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import stopToLook from "@/assets/brand/stop-to-look.webp";
 import { Dialog } from "@/components/dialog/dialog";
 import { IconLine } from "@/components/display/icon-line";
+import { Illustration } from "@/components/display/illustration";
 
 /** Only its own button leads on to the camera. Any other way of closing it leaves the AR view. */
 export function SafetyDialog({ onAccept }: { onAccept: () => void }) {
@@ -14,7 +14,7 @@ export function SafetyDialog({ onAccept }: { onAccept: () => void }) {
   return (
     <Dialog
       title={t("ar.safety.title")}
-      cover={<Image source={stopToLook} alt="" style={styles.cover} />}
+      cover={<Illustration source={stopToLook} style={styles.cover} />}
       actions={[
         { label: t("ar.safety.accept"), onPress: onAccept },
         { label: t("common.back"), kind: "plain", onPress: leave },

@@ -1,8 +1,7 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { Banner } from "@/components/status/banner";
 import type { SavingStatus } from "@/hooks/ar/use-photo-saving";
+import { useAnnouncement } from "@/hooks/display/use-announcement";
 
 interface Props {
   status: SavingStatus;
@@ -13,9 +12,7 @@ interface Props {
 export function SavingOutcome({ status, onRetry, onDone }: Props) {
   const { t } = useTranslation();
   const outcome = t(`ar.photo.${status}`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(outcome);
-  }, [outcome]);
+  useAnnouncement(outcome);
 
   if (status === "failed") {
     const retry = { label: t("common.retry"), onPress: onRetry };

@@ -16,7 +16,7 @@ import type { CameraHandle } from "@/services/camera";
 import { AimingHint, HintText } from "./aiming-hint";
 import { Artwork } from "./artwork";
 import { FloatingArtwork } from "./floating-artwork";
-import { InfoCard } from "./info-card";
+import { StorySheet } from "./story-sheet";
 import { PointerArrow } from "./pointer-arrow";
 import { ShutterBar } from "./shutter-bar";
 
@@ -77,7 +77,7 @@ export function Viewfinder({ spot, asset, anchor, frame, onShot, onRestart }: Pr
           />
         )}
       </ShutterBar>
-      {showsInfo && <InfoCard spot={spot} asset={asset} onClose={() => setShowsInfo(false)} />}
+      {showsInfo && <StorySheet spot={spot} asset={asset} onClose={() => setShowsInfo(false)} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Figure } from "@/components/display/figure";
 import { Icon } from "@/components/display/icon";
 import { IconDisc } from "@/components/display/icon-disc";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { PANEL_INSET } from "@/constants/layout";
@@ -45,9 +46,11 @@ export function WayToSpot({ place: { asset, gate, way } }: { place: ArPlace }) {
   const wayLeft = hasArrived ? null : way;
   return (
     <Row accessible gap={PANEL_INSET}>
-      {hasArrived && <IconDisc name="map-marker-check" size={DIAL_SIZE} color="success" ground="successTint" />}
-      {wayLeft && <Dial bearingDeg={wayLeft.bearingDeg} />}
-      {!way && <IconDisc name="crosshairs-gps" size={DIAL_SIZE} />}
+      <Ornament>
+        {hasArrived && <IconDisc name="map-marker-check" size={DIAL_SIZE} color="success" ground="successTint" />}
+        {wayLeft && <Dial bearingDeg={wayLeft.bearingDeg} />}
+        {!way && <IconDisc name="crosshairs-gps" size={DIAL_SIZE} />}
+      </Ornament>
       <View style={styles.texts}>
         {hasArrived && (
           <Text variant="title" color="success">

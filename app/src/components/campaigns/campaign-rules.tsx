@@ -2,10 +2,10 @@ import { campaignPeriod, city, entryDeadline, textIn, type Campaign } from "@mac
 import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
 import { IconLine } from "@/components/display/icon-line";
+import { LabelledValue } from "@/components/display/labelled";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { useDateFormats, useLanguage } from "@/hooks/display/use-language";
-import { LabelledValue } from "./labelled-value";
 
 export function CampaignRules({ campaign }: { campaign: Campaign }) {
   const { t } = useTranslation();

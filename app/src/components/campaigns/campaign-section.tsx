@@ -2,6 +2,7 @@ import { campaignPeriod, textIn, type Campaign } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/display/icon";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
@@ -41,7 +42,9 @@ function CompactCard({ standing }: { standing: Standing }) {
   return (
     <Panel>
       <Row gap={GUTTER}>
-        <CampaignPicture campaign={campaign} style={styles.thumbnail} />
+        <Ornament>
+          <CampaignPicture campaign={campaign} style={styles.thumbnail} />
+        </Ornament>
         <View style={styles.texts}>
           <Text variant="strong">{textIn(language, campaign, "title")}</Text>
           <Text variant="caption" color="quiet">

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "@/components/display/text";
 import { Button, type ButtonProps } from "@/components/form/button";
+import { FormScroll } from "@/components/form/form-scroll";
 import { GUTTER, RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/display/use-colors";
 import { Overlay } from "./overlay";
@@ -27,9 +28,9 @@ export function Dialog({ title, cover, actions, onClose, children }: Props) {
         role="dialog"
         aria-label={title}
         entering={FadeIn.duration(150)}
-        style={[styles.card, { backgroundColor: colors.panel }]}
+        style={[styles.card, { backgroundColor: colors.panel, borderColor: colors.line }]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <FormScroll alwaysBounceVertical={false}>
           {cover}
           <View style={styles.body}>
             <Text role="heading" variant="title">
@@ -42,7 +43,7 @@ export function Dialog({ title, cover, actions, onClose, children }: Props) {
               ))}
             </View>
           </View>
-        </ScrollView>
+        </FormScroll>
       </Animated.View>
     </Overlay>
   );
@@ -50,7 +51,7 @@ export function Dialog({ title, cover, actions, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   middle: { justifyContent: "center", alignItems: "center", padding: 16 },
-  card: { flexShrink: 1, width: "100%", maxWidth: 440, borderRadius: RADIUS, overflow: "hidden" },
+  card: { flexShrink: 1, width: "100%", maxWidth: 440, borderWidth: 1, borderRadius: RADIUS, overflow: "hidden" },
   body: { padding: 18, gap: GUTTER },
   actions: { gap: 8, marginTop: 4 },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "@/components/display/text";
+import { FormScroll } from "@/components/form/form-scroll";
 import { IconButton } from "@/components/form/icon-button";
 import { Row } from "@/components/layout/row";
 import { GUTTER, PANEL_INSET, RADIUS } from "@/constants/layout";
@@ -27,7 +28,7 @@ export function Sheet({ title, seeThrough, onClose, children }: Props) {
         role="dialog"
         aria-label={title}
         entering={SlideInDown.duration(220)}
-        style={[styles.sheet, seeThrough && styles.low, { backgroundColor: colors.panel }]}
+        style={[styles.sheet, seeThrough && styles.low, { backgroundColor: colors.panel, borderColor: colors.line }]}
       >
         <Row style={styles.head}>
           <Text role="heading" variant="title" style={styles.title}>
@@ -35,13 +36,12 @@ export function Sheet({ title, seeThrough, onClose, children }: Props) {
           </Text>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroll
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.body, { paddingBottom: PANEL_INSET + bottom }]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       </Animated.View>
     </Overlay>
   );
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
   bottom: { justifyContent: "flex-end" },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
     borderTopLeftRadius: RADIUS,
     borderTopRightRadius: RADIUS,
     boxShadow: "0 -2px 10px rgba(0, 0, 0, 0.35)",

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { Icon } from "./icon";
+import { Ornament } from "./ornament";
 import { Text } from "./text";
 
 interface Props {
@@ -13,7 +14,9 @@ interface Props {
 export function IconLine({ icon, iconColor = "primary", children }: Props) {
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={26} color={iconColor} />
+      <Ornament>
+        <Icon name={icon} size={26} color={iconColor} />
+      </Ornament>
       <Text>{children}</Text>
     </View>
   );

@@ -33,8 +33,17 @@ export function DetailsStage({ campaign, form: { inputs, control, errorText, set
     isKnownEntryField(field) ? { ...KEYBOARDS[field], hint: t(`entry.fields.${field}.hint`) } : { multiline: true };
   const returnKeyTo = (next: string | undefined): TextInputProps =>
     next
-      ? { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => setFocus(next) }
-      : { returnKeyType: "done", submitBehavior: "blurAndSubmit" };
+      ? {
+          returnKeyType: "next",
+          inputAccessoryViewButtonLabel: t("entry.nextField"),
+          submitBehavior: "submit",
+          onSubmitEditing: () => setFocus(next),
+        }
+      : {
+          returnKeyType: "done",
+          inputAccessoryViewButtonLabel: t("entry.stages.done"),
+          submitBehavior: "blurAndSubmit",
+        };
 
   return (
     <EntryStage stage="details">

@@ -3,11 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Confetti } from "@/components/album/confetti";
 import { CampaignPicture } from "@/components/campaigns/campaign-picture";
+import { Confetti } from "@/components/display/confetti";
 import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
 import { Panel } from "@/components/layout/panel";
+import { useAnnouncement } from "@/hooks/display/use-announcement";
 import { useLanguage } from "@/hooks/display/use-language";
 import { useSession } from "@/hooks/session/use-session";
 import { EntryStage } from "./entry-stage";
@@ -19,6 +20,7 @@ export function DoneStage({ campaign, receipt }: { campaign: Campaign; receipt: 
   const navigation = useNavigation();
   const { haptics } = useSession();
   useEffect(() => haptics.success(), [haptics]);
+  useAnnouncement(t("entry.received"));
 
   const cover = (
     <View>
@@ -30,7 +32,7 @@ export function DoneStage({ campaign, receipt }: { campaign: Campaign; receipt: 
     <EntryStage stage="done">
       <Panel cover={cover}>
         <View>
-          <Text role="heading" aria-live="polite" variant="title" centered>
+          <Text role="heading" variant="title" centered>
             {t("entry.received")}
           </Text>
           <Text centered>{textIn(language, campaign, "title")}</Text>

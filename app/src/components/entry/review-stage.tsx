@@ -1,7 +1,7 @@
 import { textIn, type Campaign } from "@machiayumi/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { LabelledValue } from "@/components/campaigns/labelled-value";
+import { LabelledValue } from "@/components/display/labelled";
 import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
 import { Panel } from "@/components/layout/panel";

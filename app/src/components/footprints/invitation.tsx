@@ -1,8 +1,8 @@
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import picture from "@/assets/brand/footprints.webp";
 import { IconLine } from "@/components/display/icon-line";
+import { Illustration } from "@/components/display/illustration";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 
@@ -10,7 +10,7 @@ import { Panel } from "@/components/layout/panel";
 export function Invitation() {
   const { t } = useTranslation();
   return (
-    <Panel cover={<Image source={picture} alt="" style={styles.cover} />}>
+    <Panel cover={<Illustration source={picture} style={styles.cover} />}>
       <Text role="heading" variant="title">
         {t("footprints.invitation.title")}
       </Text>

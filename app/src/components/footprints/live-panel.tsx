@@ -1,7 +1,9 @@
 import { MINUTE_MS } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Figure } from "@/components/display/figure";
 import { Icon } from "@/components/display/icon";
+import { Labelled } from "@/components/display/labelled";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
@@ -13,7 +15,6 @@ import { useTickingTime } from "@/hooks/footprints/use-ticking-time";
 import { useLatestPoint, useStretches } from "@/hooks/footprints/use-walks";
 import type { Recording } from "@/storage/walks";
 import { distanceParts } from "@/utils/format";
-import { LabelledFigure } from "./labelled-figure";
 
 const POSITION_LOST_AFTER_MS = 2 * MINUTE_MS;
 const FIGURE_LOOK = { variant: "figureLarge", color: "onHero", unitColor: "onHero" } as const;
@@ -41,18 +42,25 @@ export function LivePanel({ recording: { id, startedAt } }: { recording: Recordi
         </Text>
       </Row>
       <Row spread>
-        <LabelledFigure label={t("footprints.distance")} labelColor="onHeroQuiet" minWidth="42%">
+        <Labelled label={t("footprints.distance")} labelColor="onHeroQuiet" style={styles.distance}>
           <Figure {...distanceParts(latest?.distanceM ?? 0)} {...FIGURE_LOOK} />
-        </LabelledFigure>
-        <LabelledFigure label={t("footprints.live.elapsed")} labelColor="onHeroQuiet" minWidth="52%">
-          <Row>
+        </Labelled>
+        <Labelled label={t("footprints.live.elapsed")} labelColor="onHeroQuiet" style={styles.elapsed}>
+          <Row style={styles.parts}>
             {elapsedParts(now - startedAt).map(({ value, unit }) => (
               <Figure key={unit} value={String(value)} unit={t(`footprints.units.${unit}`)} {...FIGURE_LOOK} />
             ))}
           </Row>
-        </LabelledFigure>
+        </Labelled>
       </Row>
       {lacksPosition && !status.isPaused && <Text color="onHeroQuiet">{t("footprints.live.searching")}</Text>}
     </Panel>
   );
 }
+
+// The widths keep one figure from shifting as the other changes.
+const styles = StyleSheet.create({
+  distance: { minWidth: "42%" },
+  elapsed: { minWidth: "52%" },
+  parts: { flexWrap: "wrap" },
+});

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { useBatteryWarningSeen, useStartRecording, useStopRecording } from "@/hooks/footprints/use-recording-switch";
 import { useRecording } from "@/hooks/footprints/use-walks";
 import { ObstacleDialog } from "./access-notes";
@@ -29,7 +29,7 @@ export function RecordingSwitch() {
 
   return (
     <>
-      <SwitchRow
+      <ToggleRow
         icon="shoe-print"
         label={t("footprints.toggle")}
         hint={t(isOn ? "footprints.hint.on" : "footprints.hint.off")}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { Figure } from "@/components/display/figure";
 import { Icon } from "@/components/display/icon";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import { Touchable } from "@/components/form/touchable";
 import { Row } from "@/components/layout/row";
@@ -24,7 +25,9 @@ export function WalkRow({ walk }: { walk: Walk }) {
       onPress={() => navigation.navigate("WalkDetail", { walkId: walk.id })}
     >
       <Row gap={GUTTER} style={styles.row}>
-        <PathDrawing stretches={outline ?? []} size="row" />
+        <Ornament>
+          <PathDrawing stretches={outline ?? []} size="row" />
+        </Ornament>
         <View style={styles.texts}>
           <Text variant="strong">{day}</Text>
           <Row gap={10} style={styles.figures}>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Figure } from "@/components/display/figure";
+import { Labelled } from "@/components/display/labelled";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
@@ -11,7 +12,6 @@ import { useWalkTimes } from "@/hooks/footprints/use-walk-texts";
 import { useStretches } from "@/hooks/footprints/use-walks";
 import type { Walk } from "@/storage/walks";
 import { distanceParts } from "@/utils/format";
-import { LabelledFigure } from "./labelled-figure";
 
 export function WalkSummary({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
@@ -27,15 +27,15 @@ export function WalkSummary({ walk }: { walk: Walk }) {
     <>
       <Panel cover={map} title={day} aside={<Text color="quiet">{span}</Text>}>
         <Row spread gap={16} style={styles.figures}>
-          <LabelledFigure label={t("footprints.distance")}>
+          <Labelled label={t("footprints.distance")}>
             <Figure {...distanceParts(walk.distanceM)} variant="figureLarge" color="primary" />
-          </LabelledFigure>
-          <LabelledFigure label={t("footprints.duration")}>
+          </Labelled>
+          <Labelled label={t("footprints.duration")}>
             <Figure value={String(minutesOf(walk))} unit={t("footprints.units.minute")} variant="figureLarge" />
-          </LabelledFigure>
-          <LabelledFigure label={t("footprints.detail.speed")}>
+          </Labelled>
+          <Labelled label={t("footprints.detail.speed")}>
             <Figure value={kmPerHour(walk).toFixed(1)} unit="km/h" variant="figureLarge" />
-          </LabelledFigure>
+          </Labelled>
         </Row>
       </Panel>
       {walk.reachedLimit && <Banner tone="info" icon="timer-outline" message={t("footprints.detail.reachedLimit")} />}

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "@/components/display/icon";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import type { ColorName } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
@@ -36,7 +37,15 @@ export function Button({ label, onPress, kind = "primary", icon, disabled = fals
       onPress={() => onPress()}
       style={[styles.button, ground && { backgroundColor: colors[ground] }, style]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} color={ink} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && (
+          <Ornament>
+            <Icon name={icon} color={ink} />
+          </Ornament>
+        )
+      )}
       <Text variant="strong" color={ink} centered>
         {label}
       </Text>
@@ -47,6 +56,7 @@ export function Button({ label, onPress, kind = "primary", icon, disabled = fals
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

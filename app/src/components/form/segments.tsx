@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/display/text";
 import { RADIUS } from "@/constants/layout";
 import { useColors } from "@/hooks/display/use-colors";
+import { useLargeText } from "@/hooks/display/use-large-text";
 import { Touchable } from "./touchable";
 
 interface Props<Value> {
@@ -13,6 +14,8 @@ interface Props<Value> {
 
 export function Segments<Value extends string | number>({ options, value, labelOf, onChange }: Props<Value>) {
   const colors = useColors();
+  // Equal widths would break a large word in two, so each then takes what it needs and the row wraps.
+  const flexBasis = useLargeText() ? "auto" : 0;
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.sunken }]}>
       {options.map((option) => (
@@ -21,7 +24,7 @@ export function Segments<Value extends string | number>({ options, value, labelO
           role="tab"
           aria-selected={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && { backgroundColor: colors.primary }]}
+          style={[styles.segment, { flexBasis }, option === value && { backgroundColor: colors.primary }]}
         >
           <Text variant={option === value ? "strong" : "body"} color={option === value ? "onPrimary" : "text"} centered>
             {labelOf(option)}
@@ -33,6 +36,6 @@ export function Segments<Value extends string | number>({ options, value, labelO
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", padding: 3, borderRadius: RADIUS },
-  segment: { flex: 1, justifyContent: "center", borderRadius: RADIUS - 2 },
+  track: { flexDirection: "row", flexWrap: "wrap", padding: 3, borderRadius: RADIUS },
+  segment: { flexGrow: 1, paddingHorizontal: 4, justifyContent: "center", borderRadius: RADIUS - 2 },
 });

@@ -1,10 +1,12 @@
-import { useState } from "react";
+import { use, useEffect, useRef, useState } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, View, type TextInputProps, type ViewInstance } from "react-native";
 import { Text } from "@/components/display/text";
 import { RADIUS } from "@/constants/layout";
 import { FONTS } from "@/constants/typography";
+import { useAnnouncement } from "@/hooks/display/use-announcement";
 import { useColors } from "@/hooks/display/use-colors";
+import { RevealFieldContext } from "./form-scroll";
 
 interface Props<Values extends FieldValues> extends TextInputProps {
   control: Control<Values, unknown, FieldValues>;
@@ -25,13 +27,22 @@ export function TextField<Values extends FieldValues>({
 }: Props<Values>) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const error = fieldState.error?.message && errorText(fieldState.error.message);
+  useAnnouncement(focused ? error : null);
   const restingBorder = focused ? colors.primary : colors.quiet;
 
+  const box = useRef<ViewInstance>(null);
+  const reveal = use(RevealFieldContext);
+  const { submitCount } = formState;
+  // A refused form focuses its first wrong field, and focus alone would show the input without its label.
+  useEffect(() => {
+    if (focused && submitCount > 0 && box.current) reveal(box.current);
+  }, [focused, submitCount, reveal]);
+
   return (
-    <View style={styles.field}>
+    <View ref={box} style={styles.field}>
       <Text aria-hidden variant="strong">
         {label}
       </Text>
@@ -46,6 +57,7 @@ export function TextField<Values extends FieldValues>({
           setFocused(false);
           onBlur();
         }}
+        scrollEnabled={!input.multiline}
         placeholderTextColor={colors.quiet}
         style={[
           styles.input,
@@ -55,7 +67,7 @@ export function TextField<Values extends FieldValues>({
         {...input}
       />
       {error ? (
-        <Text role="alert" aria-live="polite" variant="label" color="accent">
+        <Text role="alert" variant="label" color="accent">
           {error}
         </Text>
       ) : null}

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import logo from "@/assets/brand/logo.png";
+import { Illustration } from "@/components/display/illustration";
 import { Text } from "@/components/display/text";
 import { IconButton } from "@/components/form/icon-button";
 import { NoticeBell } from "@/components/notices/notice-bell";
@@ -17,7 +17,7 @@ export function BrandBar() {
   const { top } = useSafeAreaInsets();
   return (
     <Row gap={0} style={[styles.bar, { marginTop: top }]}>
-      <Image source={logo} alt="" style={styles.logo} />
+      <Illustration source={logo} style={styles.logo} />
       <Text role="heading" variant="title" allowFontScaling={false} numberOfLines={1} style={styles.name}>
         {t("common.appName")}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/display/icon";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import { Touchable } from "@/components/form/touchable";
 import type { ColorName } from "@/constants/colors";
@@ -26,7 +27,7 @@ export function ListRow({ label, hint, value, icon, leading, color, onPress, chi
   const spoken = [label, value, hint].filter(Boolean).join(", ");
   const content = (
     <Row gap={GUTTER} style={styles.row}>
-      {icon ? <Icon name={icon} color={color ?? "primary"} /> : leading}
+      <Ornament>{icon ? <Icon name={icon} color={color ?? "primary"} /> : leading}</Ornament>
       <View style={styles.texts}>
         <Row spread>
           <Text color={color}>{label}</Text>

@@ -1,14 +1,7 @@
 import type { ReactNode } from "react";
-import {
-  FlatList,
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-  type FlatListProps,
-} from "react-native";
+import { FlatList, KeyboardAvoidingView, RefreshControl, StyleSheet, View, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FormScroll } from "@/components/form/form-scroll";
 import type { ColorName } from "@/constants/colors";
 import { GUTTER } from "@/constants/layout";
 import { useColors } from "@/hooks/display/use-colors";
@@ -47,19 +40,18 @@ function useScrollProps({ title, footer, refresh }: FrameProps) {
   const { bottom } = useSafeAreaInsets();
   const reachesBottomEdge = title && !footer;
   return {
-    keyboardShouldPersistTaps: "handled",
     contentContainerStyle: [styles.content, { paddingBottom: GUTTER + (reachesBottomEdge ? bottom : 0) }],
     refreshControl: refresh && <RefreshControl tintColor={colors.primary} colors={[colors.hero]} {...refresh} />,
-  } as const;
+  };
 }
 
 /** A scrolling column of panels. */
 export function Screen({ children, ...frame }: FrameProps) {
   return (
     <ScreenFrame {...frame}>
-      <ScrollView {...useScrollProps(frame)}>
+      <FormScroll {...useScrollProps(frame)}>
         <View style={styles.column}>{children}</View>
-      </ScrollView>
+      </FormScroll>
     </ScreenFrame>
   );
 }

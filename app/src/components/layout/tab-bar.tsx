@@ -32,7 +32,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             <Text
               variant={focused ? "label" : "caption"}
               color={focused ? "primary" : "quiet"}
-              maxFontSizeMultiplier={1.25}
+              maxFontSizeMultiplier={1.1}
               style={styles.label}
             >
               {title}

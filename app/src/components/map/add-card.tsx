@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
+import { useAnnouncement } from "@/hooks/display/use-announcement";
 import { useFindMe } from "@/hooks/map/use-find-me";
 import { MapCard } from "./map-card";
 import { PositionDialog } from "./position-dialog";
@@ -11,6 +12,7 @@ import { PositionDialog } from "./position-dialog";
 export function AddCard({ onPlace, onClose }: { onPlace: (place: LatLng) => void; onClose: () => void }) {
   const { t } = useTranslation();
   const { find, isFinding, obstacle, dismissObstacle } = useFindMe(onPlace);
+  useAnnouncement(t("map.add.prompt"));
   return (
     <MapCard
       onClose={onClose}
@@ -18,7 +20,7 @@ export function AddCard({ onPlace, onClose }: { onPlace: (place: LatLng) => void
         <Button kind="secondary" icon="crosshairs-gps" label={t("map.add.here")} busy={isFinding} onPress={find} />
       }
     >
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible style={styles.texts}>
         <Text variant="strong">{t("map.add.prompt")}</Text>
         <Text variant="caption" color="quiet">
           {t("map.add.shortcut")}

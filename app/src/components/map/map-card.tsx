@@ -30,7 +30,7 @@ export function MapCard({ onClose, actions, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { maxHeight: "48%", marginHorizontal: GUTTER, marginTop: 8 },
+  card: { maxHeight: "54%", marginHorizontal: GUTTER, marginTop: 8 },
   head: { paddingLeft: GUTTER },
   content: { flex: 1 },
   actions: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },

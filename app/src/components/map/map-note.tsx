@@ -25,7 +25,7 @@ export function MapNote() {
   const tip = useLongPressTip();
 
   if (!hasContent && !isAcknowledged) {
-    return <Note icon="cloud-off-outline" text={t("map.notFetched.note")} onClose={() => setAcknowledged(true)} />;
+    return <Note icon="cloud-off-outline" text={t("map.notFetched")} onClose={() => setAcknowledged(true)} />;
   }
   return tip.isDue && <Note icon="gesture-tap-hold" text={t("map.add.tip")} onClose={tip.dismiss} />;
 }

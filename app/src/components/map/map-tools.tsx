@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "flex-end",
     alignContent: "flex-end",
-    alignItems: "flex-end",
     gap: 8,
     paddingHorizontal: GUTTER,
     pointerEvents: "box-none",

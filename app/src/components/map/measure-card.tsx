@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Figure } from "@/components/display/figure";
 import { Text } from "@/components/display/text";
-import { distanceParts } from "@/utils/format";
-import { ButtonPair } from "./button-pair";
+import { ButtonPair } from "@/components/form/button-pair";
+import { useAnnouncement } from "@/hooks/display/use-announcement";
+import { distanceParts, distanceText } from "@/utils/format";
 import { MapCard } from "./map-card";
 
 interface Props {
@@ -15,6 +16,8 @@ interface Props {
 
 export function MeasureCard({ points, onChange, onClose }: Props) {
   const { t } = useTranslation();
+  const lengthM = pathLengthM(points);
+  useAnnouncement(points.length > 1 ? distanceText(lengthM) : null);
   const disabled = points.length === 0;
   const buttons = (
     <ButtonPair
@@ -24,8 +27,8 @@ export function MeasureCard({ points, onChange, onClose }: Props) {
   );
   return (
     <MapCard onClose={onClose} actions={buttons}>
-      <View accessible aria-live="polite" style={styles.reading}>
-        <Figure variant="figureLarge" color="accent" {...distanceParts(pathLengthM(points))} />
+      <View accessible style={styles.reading}>
+        <Figure variant="figureLarge" color="accent" {...distanceParts(lengthM)} />
         <Text>{t(points.length === 0 ? "map.measure.firstPoint" : "map.measure.nextPoint")}</Text>
       </View>
     </MapCard>

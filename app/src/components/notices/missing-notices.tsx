@@ -1,20 +1,13 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { OfflinePanel } from "@/components/status/offline-panel";
 import { Spinner } from "@/components/status/spinner";
 import { StatusPanel } from "@/components/status/status-panel";
 import { useNoticeFetch } from "@/hooks/notices/use-notices";
 
 function Waiting({ hasFailed, retry }: { hasFailed: boolean; retry: () => void }) {
   const { t } = useTranslation();
-  if (!hasFailed) return <Spinner />;
-  return (
-    <StatusPanel
-      icon="cloud-off-outline"
-      title={t("common.offline")}
-      message={t("notices.offlineHint")}
-      action={{ label: t("common.retry"), kind: "secondary", onPress: retry }}
-    />
-  );
+  return hasFailed ? <OfflinePanel message={t("notices.offlineHint")} onRetry={retry} /> : <Spinner />;
 }
 
 /** Stands in for the list until the city's content has arrived once. */

@@ -2,6 +2,7 @@ import { city, cityDateOf, textIn, type Notice } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconDisc } from "@/components/display/icon-disc";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import { ListRow } from "@/components/layout/list-row";
 import { Panel } from "@/components/layout/panel";
@@ -22,7 +23,9 @@ function Letterhead({ notice }: { notice: Notice }) {
   return (
     <View style={[styles.letterhead, { backgroundColor: colors.hero }]}>
       <Row gap={GUTTER}>
-        <IconDisc name="bullhorn" color="hero" ground="onHero" />
+        <Ornament>
+          <IconDisc name="bullhorn" color="hero" ground="onHero" />
+        </Ornament>
         <View style={styles.sender}>
           <Text variant="strong" color="onHero">
             {textIn(language, city, "name")}

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/form/icon-button";
-import { useNotices } from "@/hooks/notices/use-notices";
+import { useUnreadCount } from "@/hooks/notices/use-notices";
 
 export function NoticeBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unread = useNotices()?.filter(({ read }) => !read).length ?? 0;
+  const unread = useUnreadCount();
   return (
     <IconButton
       icon="bell-outline"

@@ -1,16 +1,19 @@
-import { announcementOf, cityDateOf } from "@machiayumi/contract";
+import { announcementOf, cityDateOf, textIn } from "@machiayumi/contract";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/display/icon";
 import { IconDisc } from "@/components/display/icon-disc";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
-import { Touchable } from "@/components/form/touchable";
+import { Touchable, type TouchableProps } from "@/components/form/touchable";
 import { Row } from "@/components/layout/row";
 import { GUTTER, PANEL_INSET } from "@/constants/layout";
 import type { ListedNotice } from "@/domain/notices/reading";
 import { useColors } from "@/hooks/display/use-colors";
 import { useDateFormats, useLanguage } from "@/hooks/display/use-language";
+
+export const publishedOn = (notice: ListedNotice) => cityDateOf(Date.parse(notice.publishedAt));
 
 function Envelope({ read }: { read: boolean }) {
   const colors = useColors();
@@ -23,26 +26,32 @@ function Envelope({ read }: { read: boolean }) {
   );
 }
 
-interface Props {
-  notice: ListedNotice;
-  /** The date and title alone, for a panel that holds one notice. */
-  brief?: boolean;
-}
-
-export function NoticeRow({ notice, brief = false }: Props) {
+/** Opens a notice, and tells a screen reader its title, its date and whether it has been read. */
+export function NoticeLink({ notice, ...touchable }: TouchableProps & { notice: ListedNotice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { noticeId, title, excerpt } = announcementOf(notice, useLanguage());
-  const date = useDateFormats().fullDay(cityDateOf(Date.parse(notice.publishedAt)));
+  const title = textIn(useLanguage(), notice, "title");
+  const date = useDateFormats().fullDay(publishedOn(notice));
   const spoken = notice.read ? [title, date] : [t("notices.unread"), title, date];
-
   return (
     <Touchable
       aria-label={spoken.join(", ")}
-      onPress={() => navigation.navigate("NoticeDetail", { noticeId })}
-      style={[styles.row, !brief && styles.inList]}
-    >
-      <Envelope read={notice.read} />
+      onPress={() => navigation.navigate("NoticeDetail", { noticeId: notice.id })}
+      {...touchable}
+    />
+  );
+}
+
+export function NoticeRow({ notice }: { notice: ListedNotice }) {
+  const { t } = useTranslation();
+  const { title, excerpt } = announcementOf(notice, useLanguage());
+  const date = useDateFormats().fullDay(publishedOn(notice));
+
+  return (
+    <NoticeLink notice={notice} style={styles.row}>
+      <Ornament>
+        <Envelope read={notice.read} />
+      </Ornament>
       <View style={styles.texts}>
         <Row>
           <Row spread style={styles.dateLine}>
@@ -60,19 +69,18 @@ export function NoticeRow({ notice, brief = false }: Props) {
         <Text variant={notice.read ? "body" : "strong"} numberOfLines={3}>
           {title}
         </Text>
-        {!brief && excerpt !== "" && (
+        {excerpt !== "" && (
           <Text variant="caption" color="quiet" numberOfLines={2}>
             {excerpt}
           </Text>
         )}
       </View>
-    </Touchable>
+    </NoticeLink>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: GUTTER },
-  inList: { paddingVertical: PANEL_INSET },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: GUTTER, paddingVertical: PANEL_INSET },
   texts: { flex: 1, gap: 3 },
   dateLine: { flex: 1 },
   dot: { position: "absolute", top: -2, right: -2, width: 16, height: 16, borderRadius: 8, borderWidth: 2 },

@@ -6,17 +6,19 @@ import { Button } from "@/components/form/button";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
 import type { ListedNotice } from "@/domain/notices/reading";
+import { useAnnouncement } from "@/hooks/display/use-announcement";
 import { useReadNotices } from "@/hooks/notices/use-notices";
 
 export function UnreadSummary({ notices }: { notices: ListedNotice[] }) {
   const { t } = useTranslation();
   const readNotices = useReadNotices();
   const unreadIds = notices.filter(({ read }) => !read).map(({ id }) => id);
+  useAnnouncement(unreadIds.length === 0 ? t("notices.allRead") : null);
 
   return (
     <Panel>
       {unreadIds.length === 0 ? (
-        <Row aria-live="polite">
+        <Row>
           <Icon name="check-circle" color="success" />
           <Text>{t("notices.allRead")}</Text>
         </Row>

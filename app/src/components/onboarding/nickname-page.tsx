@@ -1,6 +1,9 @@
 import { NICKNAME_MAX_LENGTH } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
+import picture from "@/assets/brand/nickname.webp";
+import { Illustration } from "@/components/display/illustration";
 import { Text } from "@/components/display/text";
 import { TextField } from "@/components/form/text-field";
 import { Panel } from "@/components/layout/panel";
@@ -25,7 +28,7 @@ export function NicknamePage({ onDone }: { onDone: () => void }) {
 
   return (
     <OnboardingPage page="nickname" action={{ label: t("onboarding.next"), onPress: () => void submit() }}>
-      <Panel>
+      <Panel cover={<Illustration source={picture} style={styles.cover} />}>
         <Text role="heading" variant="title">
           {t("onboarding.nickname.title")}
         </Text>
@@ -48,3 +51,5 @@ export function NicknamePage({ onDone }: { onDone: () => void }) {
     </OnboardingPage>
   );
 }
+
+const styles = StyleSheet.create({ cover: { aspectRatio: 3 } });

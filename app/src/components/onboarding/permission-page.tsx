@@ -1,19 +1,23 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { IconDisc } from "@/components/display/icon-disc";
+import { StyleSheet } from "react-native";
+import healthPicture from "@/assets/brand/health.webp";
+import motionPicture from "@/assets/brand/motion.webp";
+import noticesPicture from "@/assets/brand/notices.webp";
+import { Illustration } from "@/components/display/illustration";
 import { Text } from "@/components/display/text";
+import { Panel } from "@/components/layout/panel";
 import { Banner } from "@/components/status/banner";
-import { useColors } from "@/hooks/display/use-colors";
+import { useHealthName } from "@/hooks/display/use-health-name";
 import { usePermission } from "@/hooks/phone/use-permission";
 import { OnboardingPage } from "./onboarding-page";
 
-const ICONS = { health: "heart-pulse", motion: "walk", notifications: "bell-ring" } as const;
+const PICTURES = { health: healthPicture, motion: motionPicture, notifications: noticesPicture };
 
 /** Gives the reason, then shows the system's prompt. The walker goes on whatever they answer there. */
-export function PermissionPage({ name, onDone }: { name: keyof typeof ICONS; onDone: () => void }) {
+export function PermissionPage({ name, onDone }: { name: keyof typeof PICTURES; onDone: () => void }) {
   const { t } = useTranslation();
-  const colors = useColors();
+  const health = useHealthName();
   const { request } = usePermission(name);
   const [asking, setAsking] = useState(false);
 
@@ -25,22 +29,16 @@ export function PermissionPage({ name, onDone }: { name: keyof typeof ICONS; onD
   }
 
   return (
-    <OnboardingPage page={name} action={{ label: t("onboarding.allow"), busy: asking, onPress: () => void ask() }}>
-      <View style={styles.reason}>
-        <View style={[styles.halo, { backgroundColor: colors.primaryTint }]}>
-          <IconDisc name={ICONS[name]} size={112} color="onHero" ground="hero" />
-        </View>
-        <Text role="heading" variant="title" centered>
+    <OnboardingPage page={name} action={{ label: t("onboarding.next"), busy: asking, onPress: () => void ask() }}>
+      <Panel cover={<Illustration source={PICTURES[name]} style={styles.cover} />}>
+        <Text role="heading" variant="title">
           {t(`onboarding.${name}.title`)}
         </Text>
-        <Text>{t(`onboarding.${name}.body`)}</Text>
-      </View>
+        <Text>{t(`onboarding.${name}.body`, { health })}</Text>
+      </Panel>
       <Banner tone="info" icon="shield-check-outline" message={t(`onboarding.${name}.note`)} />
     </OnboardingPage>
   );
 }
 
-const styles = StyleSheet.create({
-  reason: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16, padding: 12 },
-  halo: { padding: 22, borderRadius: 78, marginBottom: 12 },
-});
+const styles = StyleSheet.create({ cover: { aspectRatio: 3 / 2 } });

@@ -1,10 +1,11 @@
 import { city, textIn } from "@machiayumi/contract";
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import logo from "@/assets/brand/logo.png";
 import welcome from "@/assets/brand/welcome.webp";
 import { IconLine } from "@/components/display/icon-line";
+import { Illustration } from "@/components/display/illustration";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
@@ -18,9 +19,11 @@ export function WelcomePage({ onDone }: { onDone: () => void }) {
   return (
     <OnboardingPage page="welcome" action={{ label: t("onboarding.welcome.agree"), onPress: onDone }}>
       <LanguageSwitch />
-      <Panel cover={<Image source={welcome} alt="" style={styles.cover} />}>
+      <Panel cover={<Illustration source={welcome} style={styles.cover} />}>
         <Row gap={12}>
-          <Image source={logo} alt="" style={styles.logo} />
+          <Ornament>
+            <Illustration source={logo} style={styles.logo} />
+          </Ornament>
           <View style={styles.names}>
             <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3}>
               {t("common.appName")}

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { useChangeProfile, useProfile } from "@/hooks/profile/use-profile";
 import { PendingNote } from "./pending-note";
 
@@ -9,7 +9,7 @@ export function OptOutSwitch() {
   const changeProfile = useChangeProfile();
   return (
     <>
-      <SwitchRow
+      <ToggleRow
         icon="eye-off-outline"
         label={t("ranking.optOut")}
         hint={t("ranking.optOutHint")}

@@ -3,15 +3,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Sheet } from "@/components/dialog/sheet";
 import { Button } from "@/components/form/button";
+import { IconButton } from "@/components/form/icon-button";
 import { ProfileControls } from "@/components/profile/profile-controls";
 import { TOUCH_TARGET } from "@/constants/layout";
+import { useLargeText } from "@/hooks/display/use-large-text";
 
 export function ParticipationButton() {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const isLargeText = useLargeText();
+  const opener = { label: t("ranking.participation"), onPress: () => setOpen(true) };
   return (
     <>
-      <Button kind="plain" label={t("ranking.participation")} onPress={() => setOpen(true)} style={styles.button} />
+      {isLargeText ? (
+        <IconButton icon="account-cog-outline" color="primary" {...opener} />
+      ) : (
+        <Button kind="plain" style={styles.button} {...opener} />
+      )}
       {open && (
         <Sheet title={t("ranking.participation")} onClose={() => setOpen(false)}>
           <ProfileControls />

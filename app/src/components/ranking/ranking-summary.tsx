@@ -28,7 +28,7 @@ export function RankingSummary({ ranking, leaders, isOffline }: Props) {
         <Banner
           tone="info"
           icon="cloud-off-outline"
-          title={t("ranking.offlineTitle")}
+          title={t("common.offline")}
           message={t("ranking.cachedAt", { time: dates.dayTime(ranking.fetchedAt) })}
         />
       )}

@@ -1,7 +1,7 @@
 import { textIn, type Route } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Figure } from "@/components/display/figure";
+import { Labelled } from "@/components/display/labelled";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
@@ -26,15 +26,12 @@ export function RouteSummary({ route }: { route: Route }) {
       </Text>
       <Row spread>
         {facts.map(({ label, ...figure }) => (
-          <View key={label} accessible style={styles.fact}>
-            <Text color="quiet">{label}</Text>
+          <Labelled key={label} label={label}>
             <Figure variant="figureLarge" {...figure} />
-          </View>
+          </Labelled>
         ))}
       </Row>
       {description ? <Text>{description}</Text> : null}
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ fact: { flexGrow: 1 } });

@@ -1,5 +1,6 @@
 import type { Route } from "@machiayumi/contract";
 import { StyleSheet } from "react-native";
+import { Ornament } from "@/components/display/ornament";
 import { Picture } from "@/components/display/picture";
 import { Row } from "@/components/layout/row";
 import { PathDrawing } from "@/components/map/path-drawing";
@@ -23,7 +24,9 @@ export function RouteTile({ route }: { route: Route }) {
         ))}
       </Row>
       <Row gap={GUTTER} style={styles.body}>
-        <PathDrawing size="row" stretches={[pathOf(route)]} />
+        <Ornament>
+          <PathDrawing size="row" stretches={[pathOf(route)]} />
+        </Ornament>
         <RouteFacts route={route} />
       </Row>
     </RouteLink>

@@ -1,11 +1,11 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, ActivityIndicator } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { Row } from "@/components/layout/row";
 import { Banner } from "@/components/status/banner";
 import { GUTTER } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/display/use-announcement";
 import { useColors } from "@/hooks/display/use-colors";
 
 /** The line under the viewfinder. */
@@ -13,15 +13,14 @@ export function ScanStatus({ isBusy, sawOtherCode }: { isBusy: boolean; sawOther
   const { t } = useTranslation();
   const colors = useColors();
 
-  // No dialog opens for this outcome, so nothing else would draw a screen reader to it.
-  useEffect(() => {
-    if (sawOtherCode) AccessibilityInfo.announceForAccessibility(t("scan.notAppCode.title"));
-  }, [sawOtherCode, t]);
+  // No dialog opens for these, so nothing else would draw a screen reader to them.
+  useAnnouncement(sawOtherCode ? t("scan.notAppCode.title") : null);
+  useAnnouncement(isBusy ? t("scan.busy") : null);
 
   if (isBusy) {
     return (
       <Panel>
-        <Row accessible role="progressbar" aria-label={t("scan.busy")} aria-live="polite" gap={GUTTER}>
+        <Row accessible role="progressbar" aria-label={t("scan.busy")} gap={GUTTER}>
           <ActivityIndicator aria-hidden color={colors.primary} />
           <Text>{t("scan.busy")}</Text>
         </Row>

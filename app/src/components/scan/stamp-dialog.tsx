@@ -1,11 +1,11 @@
 import { textIn } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Confetti } from "@/components/album/confetti";
 import { GoalBars } from "@/components/campaigns/goal-bars";
-import { LabelledValue } from "@/components/campaigns/labelled-value";
 import { NextStep } from "@/components/campaigns/next-step";
 import { Dialog } from "@/components/dialog/dialog";
+import { Confetti } from "@/components/display/confetti";
+import { LabelledValue } from "@/components/display/labelled";
 import { emblemOf } from "@/components/stamps/emblems";
 import { Stamp } from "@/components/stamps/stamp";
 import { StampPress } from "@/components/stamps/stamp-press";

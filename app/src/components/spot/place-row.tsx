@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Figure } from "@/components/display/figure";
 import { Icon } from "@/components/display/icon";
+import { Ornament } from "@/components/display/ornament";
 import { Picture } from "@/components/display/picture";
 import { Text } from "@/components/display/text";
 import { Touchable } from "@/components/form/touchable";
@@ -30,13 +31,15 @@ export function PlaceRow({ place, distanceM, onPress }: Props) {
 
   return (
     <Touchable aria-label={spoken.join(", ")} onPress={() => onPress()} style={styles.row}>
-      {photoUrl ? (
-        <Picture path={photoUrl} style={styles.thumbnail} />
-      ) : (
-        <View style={[styles.thumbnail, { backgroundColor: colors[place.category] }]}>
-          <Icon name={iconOf(place)} size={30} color="panel" />
-        </View>
-      )}
+      <Ornament>
+        {photoUrl ? (
+          <Picture path={photoUrl} style={styles.thumbnail} />
+        ) : (
+          <View style={[styles.thumbnail, { backgroundColor: colors[place.category] }]}>
+            <Icon name={iconOf(place)} size={30} color="panel" />
+          </View>
+        )}
+      </Ornament>
       <View style={styles.texts}>
         <Text variant="strong">{name}</Text>
         <Row spread>

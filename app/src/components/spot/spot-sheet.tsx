@@ -27,7 +27,7 @@ export function SpotSheet({ spot, seeThrough, onClose, children }: Props) {
 
   return (
     <Sheet title={name} seeThrough={seeThrough} onClose={onClose}>
-      {spot.photoUrl ? <Picture path={spot.photoUrl} alt={name} style={styles.photo} /> : null}
+      {spot.photoUrl ? <Picture path={spot.photoUrl} label={name} style={styles.photo} /> : null}
       <Row spread>
         <CategoryLabel category={spot.category} />
         <DistanceFromMe me={me} to={spot} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/display/icon";
+import { Ornament } from "@/components/display/ornament";
 import { Text } from "@/components/display/text";
 import { Button, type ButtonProps } from "@/components/form/button";
 import { Panel } from "@/components/layout/panel";
@@ -26,8 +27,10 @@ export function Banner({ tone, icon, title, message, action }: Props) {
   const look = TONES[tone];
   return (
     <Panel ground={look.ground}>
-      <Row accessible role={tone === "error" ? "alert" : undefined} aria-live="polite" gap={10}>
-        <Icon name={icon ?? look.icon} size={26} color={look.ink} />
+      <Row accessible role={tone === "error" ? "alert" : undefined} aria-live="polite" gap={10} style={styles.row}>
+        <Ornament>
+          <Icon name={icon ?? look.icon} size={26} color={look.ink} />
+        </Ornament>
         <View style={styles.texts}>
           {title ? (
             <Text variant="strong" color={look.ink}>
@@ -42,4 +45,4 @@ export function Banner({ tone, icon, title, message, action }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1 } });
+const styles = StyleSheet.create({ row: { alignItems: "flex-start" }, texts: { flex: 1 } });

@@ -1,10 +1,12 @@
+import type { StepSource } from "@machiayumi/contract";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Divider } from "react-native-paper";
 import { ConfirmDialog } from "@/components/dialog/confirm-dialog";
 import { Text } from "@/components/display/text";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { ListRow } from "@/components/layout/list-row";
+import { useHealthName } from "@/hooks/display/use-health-name";
 import {
   useAllowMotion,
   useConnectHealth,
@@ -29,21 +31,34 @@ function HealthDirections({ onClose }: { onClose: () => void }) {
   );
 }
 
-/** The ways to turn each step source on. */
-export function SourceControls({ motionGranted, recorderOn }: { motionGranted: boolean; recorderOn: boolean | null }) {
+interface Props {
+  source: StepSource | null;
+  unproven: boolean;
+  motionGranted: boolean;
+  recorderOn: boolean | null;
+}
+
+/** The ways to turn each step source on. One that is known to work needs no row. */
+export function SourceControls({ source, unproven, motionGranted, recorderOn }: Props) {
   const { t } = useTranslation();
+  const health = useHealthName();
   const connectHealth = useConnectHealth();
   const allowMotion = useAllowMotion();
   const switchRecorder = useSwitchRecorder();
 
   return (
     <>
-      <ListRow
-        icon="heart-pulse"
-        label={t("steps.source.connectHealth")}
-        hint={t("steps.source.connectHealthHint")}
-        onPress={connectHealth.mutate}
-      />
+      {(source !== "health" || unproven) && (
+        <>
+          <Divider />
+          <ListRow
+            icon="heart-pulse"
+            label={t("steps.source.connectHealth", { health })}
+            hint={t("steps.source.connectHealthHint")}
+            onPress={connectHealth.mutate}
+          />
+        </>
+      )}
       {connectHealth.data === false && <HealthDirections onClose={connectHealth.reset} />}
       {!motionGranted && (
         <>
@@ -54,7 +69,7 @@ export function SourceControls({ motionGranted, recorderOn }: { motionGranted: b
       {motionGranted && recorderOn !== null && (
         <>
           <Divider />
-          <SwitchRow
+          <ToggleRow
             icon="walk"
             label={t("steps.recorder.label")}
             hint={t("steps.recorder.hint")}

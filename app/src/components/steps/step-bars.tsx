@@ -35,15 +35,33 @@ export function StepBars({ days, height, look, showsWeekdays, showsCounts }: Pro
         return (
           <View key={date} accessible role="img" aria-label={spoken} style={styles.column}>
             {showsCounts && (
-              <Text variant="figureSmall" color={look.label} allowFontScaling={false} centered style={styles.count}>
+              <Text
+                variant="figureSmall"
+                color={look.label}
+                allowFontScaling={false}
+                centered
+                style={[styles.count, styles.overhang]}
+              >
                 {formatCount(steps)}
               </Text>
             )}
-            <Svg width="100%" height={barHeight}>
-              <Rect x="17%" width="66%" height={barHeight} rx={3} fill={colors[isToday ? look.today : look.bar]} />
+            <Svg aria-hidden width="100%" height={barHeight}>
+              <Rect
+                x="17%"
+                width="66%"
+                height={barHeight}
+                rx={Math.min(3, barHeight / 2)}
+                fill={colors[isToday ? look.today : look.bar]}
+              />
             </Svg>
             {showsWeekdays && (
-              <Text variant={isToday ? "label" : "caption"} color={look.label} maxFontSizeMultiplier={1.2} centered>
+              <Text
+                variant={isToday ? "label" : "caption"}
+                color={look.label}
+                maxFontSizeMultiplier={1.1}
+                centered
+                style={styles.overhang}
+              >
                 {showsCounts ? dates.weekday(date) : dates.weekday(date).charAt(0)}
               </Text>
             )}
@@ -57,5 +75,7 @@ export function StepBars({ days, height, look, showsWeekdays, showsCounts }: Pro
 const styles = StyleSheet.create({
   chart: { flexDirection: "row", alignItems: "flex-end" },
   column: { flex: 1, gap: 3 },
-  count: { fontSize: 11.5, lineHeight: 16, letterSpacing: -0.3, marginHorizontal: -8 },
+  count: { fontSize: 11.5, lineHeight: 16, letterSpacing: -0.3 },
+  // A label may be a little wider than its bar.
+  overhang: { marginHorizontal: -8 },
 });

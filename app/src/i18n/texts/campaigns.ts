@@ -5,14 +5,10 @@ export const campaigns = defineTexts({
     title: "キャンペーン",
     sections: { running: "開催中", upcoming: "まもなく開催", ended: "これまでに参加したキャンペーン" },
     none: {
-      title: "開催中のキャンペーンはありません",
-      message: "新しいキャンペーンが始まると、こことホームに表示されます。",
+      title: "開催中のキャンペーンは\nありません",
+      message: "新しいキャンペーンが始まると、この画面とホームに表示されます。",
     },
-    notFetched: {
-      title: "キャンペーンをまだ取得できていません",
-      message: "通信できる場所で、もう一度お試しください。",
-    },
-    gone: { title: "このキャンペーンは公開されていません", message: "ほかのキャンペーンは、一覧からご覧ください。" },
+    gone: { title: "このキャンペーンは\n公開を終了しました", message: "ほかのキャンペーンは、一覧からご覧ください。" },
     badge: {
       daysLeft_one: "開催中 あと{{count}}日",
       daysLeft_other: "開催中 あと{{count}}日",
@@ -25,12 +21,12 @@ export const campaigns = defineTexts({
     stampCount_one: "{{count}}個",
     stampCount_other: "{{count}}個",
     tally: "{{goal, number}}のうち{{done, number}}",
-    walkGoal: "期間中に{{steps}}あるく",
+    walkGoal: "期間中に{{steps}}を歩く",
     stepsLeft: "あと{{steps}}",
     achieved: "達成",
     card: {
       title: "スタンプを集める",
-      hint: "各スポットでQRコードを読み取ると、スタンプが押されます。枠を押すと、場所の案内が開きます。",
+      hint: "各スポットでQRコードを読み取ると、スタンプが押されます。枠をタップすると、スポットの案内が開きます。",
       stampedOn: "{{date}}に獲得",
       notStamped: "未獲得",
       withdrawnSpot: "公開を終了したスポット",
@@ -39,9 +35,9 @@ export const campaigns = defineTexts({
     about: "このキャンペーンについて",
     next: {
       steps: "あと{{steps}}で応募できます",
-      stamps: "スタンプあと{{stamps}}で応募できます",
+      stamps: "あとスタンプ{{stamps}}で応募できます",
       both: "あと{{steps}}とスタンプ{{stamps}}で応募できます",
-      enter: "{{date}}まで応募できます",
+      enter: "応募できます\n締め切りは{{date}}です",
       entered: "応募済みです",
       wait: "{{date}}に始まります",
       missed: "期間内に条件を達成できませんでした",
@@ -64,7 +60,6 @@ export const campaigns = defineTexts({
     title: "Campaign",
     sections: { running: "On now", upcoming: "Coming soon", ended: "Your past campaigns" },
     none: { title: "No campaign is running", message: "When a new one starts, it appears here and on Home." },
-    notFetched: { title: "Campaigns have not arrived yet", message: "Try again where you have a connection." },
     gone: { title: "This campaign is no longer available", message: "The Campaigns tab lists the others." },
     badge: {
       daysLeft_one: "{{count}} day left",

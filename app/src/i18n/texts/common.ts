@@ -11,8 +11,12 @@ export const common = defineTexts({
     retry: "もう一度試す",
     loading: "読み込み中",
     openSettings: "設定を開く",
-    offline: "オフラインです。しばらくしてからお試しください",
-    failed: "うまくいきませんでした。端末の空き容量を確かめて、もう一度お試しください。",
+    offline: "通信できません。\nあとでお試しください。",
+    notFetched: {
+      title: "市からの情報を\nまだ受信していません",
+      message: "通信できる場所で、もう一度お試しください。",
+    },
+    failed: "操作を完了できませんでした。スマートフォンの空き容量を確かめて、もう一度お試しください。",
     stopToLook: "歩きながらの操作は危険です。立ち止まって、まわりを確かめてください。",
     tabs: { Home: "ホーム", Map: "マップ", Ar: "AR", Campaigns: "キャンペーン", Footprints: "あしあと" },
     discard: {
@@ -23,8 +27,9 @@ export const common = defineTexts({
     },
     crash: {
       title: "画面を表示できませんでした",
-      message: "これまでの記録は端末に残っています。続けて起こるときは、端末の空き容量を確かめてください。",
-      restart: "はじめの画面に戻る",
+      message:
+        "これまでの記録はスマートフォンに残っています。続けて起こるときは、スマートフォンの空き容量を確かめてください。",
+      restart: "最初の画面に戻る",
     },
   },
   en: {
@@ -38,6 +43,7 @@ export const common = defineTexts({
     loading: "Loading",
     openSettings: "Open settings",
     offline: "Offline – try again later",
+    notFetched: { title: "Not downloaded yet", message: "Connect to the internet, then try again." },
     failed: "That did not work. Check that the phone has free space, then try again.",
     stopToLook: "Using a phone while walking is dangerous. Stop first, and check your surroundings.",
     tabs: { Home: "Home", Map: "Map", Ar: "AR", Campaigns: "Campaigns", Footprints: "Footprints" },

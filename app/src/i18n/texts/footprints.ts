@@ -5,13 +5,13 @@ export const footprints = defineTexts({
     toggle: "あしあとを記録する",
     hint: {
       off: "歩き始めるときにオンにしてください。",
-      on: "電池を多く使います。歩き終えたらオフにしてください。",
+      on: "電池を多く使います。歩き終えたら、オフにしてください。",
     },
     invitation: {
-      title: "歩いた道を、地図に残しましょう",
+      title: "歩いた道が地図に残ります",
       start: "スイッチをオンにして、スマートフォンはポケットやかばんへ。",
-      result: "歩き終えたら、道すじ・距離・時間を振り返れます。",
-      private: "記録はこの端末だけに保存され、市には送られません。",
+      result: "歩き終えたら、歩いた道・距離・時間を振り返れます。",
+      private: "記録はこのスマートフォンだけに保存され、市には送られません。",
     },
     battery: {
       title: "電池の減りが早くなります",
@@ -23,7 +23,7 @@ export const footprints = defineTexts({
     },
     live: {
       recording: "あしあとを記録中",
-      paused: "あしあとの記録を中断中",
+      paused: "記録を中断しています",
       since: "{{time}}から",
       elapsed: "経過時間",
       searching: "現在地を確認しています。空の見える場所では、見つかりやすくなります。",
@@ -31,25 +31,26 @@ export const footprints = defineTexts({
     access: {
       whileOpen: {
         title: "アプリを開いている間だけ記録します",
-        message: "画面を消している間も記録するには、設定で位置情報を「常に許可」にしてください。",
+        message: "画面を消している間も記録するには、スマートフォンの設定で位置情報を「常に許可」にしてください。",
       },
       denied: {
         title: "位置情報の許可が必要です",
-        message: "あしあとを記録するには、設定で位置情報の利用を許可してください。",
+        message: "あしあとを記録するには、スマートフォンの設定で位置情報の利用を許可してください。",
       },
       approximate: {
         title: "正確な位置情報が必要です",
-        message: "おおよその位置では、歩いた道がわかりません。設定で「正確な位置情報」をオンにしてください。",
+        message:
+          "おおよその位置では、歩いた道がわかりません。スマートフォンの設定で「正確な位置情報」をオンにしてください。",
       },
       off: {
-        title: "位置情報がオフになっています",
-        message: "あしあとを記録するには、端末の設定で位置情報をオンにしてください。",
+        title: "位置情報がオフです",
+        message: "あしあとを記録するには、スマートフォンの設定で位置情報をオンにしてください。",
       },
     },
     notification: { title: "あしあとを記録しています", body: "歩き終えたら、アプリでオフにしてください。" },
-    saved: "記録をオフにしました。{{distance}}のあしあとを保存しました。",
+    saved: "記録をオフにしました。\n{{distance}}のあしあとを保存しました。",
     nothingSaved: "現在地を確認できなかったため、あしあとは残りませんでした。",
-    interrupted: "あしあとを記録できていません。端末の空き容量を確かめて、スイッチを入れ直してください。",
+    interrupted: "あしあとを記録できていません。スマートフォンの空き容量を確かめて、スイッチを入れ直してください。",
     distance: "距離",
     duration: "時間",
     minutes: "{{minutes}}分",
@@ -61,12 +62,12 @@ export const footprints = defineTexts({
       map: "歩いた道の地図",
       speed: "平均の速さ",
       reachedLimit: "開始から6時間たったため、最後に記録した地点で自動的に終了しました。",
-      gaps: "線がとぎれている区間は、記録できなかったか乗り物で移動したため、距離に含めていません。",
+      gaps: "線が途切れている区間は、記録できなかったか乗り物で移動したため、距離に含めていません。",
     },
     deletion: {
       action: "このあしあとを削除する",
-      title: "このあしあとを削除しますか？",
-      message: "削除すると元に戻せません。歩数の記録は変わりません。",
+      title: "あしあとを削除しますか？",
+      message: "削除すると、元に戻せません。歩数の記録は変わりません。",
       confirm: "削除する",
     },
   },
@@ -95,20 +96,21 @@ export const footprints = defineTexts({
       paused: "Footprints are paused",
       since: "Since {{time}}",
       elapsed: "Time so far",
-      searching: "Looking for your position. It is easier to find under open sky.",
+      searching: "Finding your location. It is easier to find under open sky.",
     },
     access: {
       whileOpen: {
         title: "Recording only while the app is open",
-        message: "To record with the screen off too, allow location all the time in settings.",
+        message: "To record with the screen off too, allow location all the time in the phone's settings.",
       },
       denied: {
         title: "Location is not allowed",
-        message: "To record footprints, allow this app to use your location in settings.",
+        message: "To record footprints, allow this app to use your location in the phone's settings.",
       },
       approximate: {
         title: "Precise location is needed",
-        message: "An approximate position cannot show which way you walked. Turn on precise location in settings.",
+        message:
+          "An approximate location cannot show which way you walked. Turn on precise location in the phone's settings.",
       },
       off: {
         title: "Location is switched off",
@@ -117,7 +119,7 @@ export const footprints = defineTexts({
     },
     notification: { title: "Recording your footprints", body: "Turn them off in the app after your walk." },
     saved: "Recording is off. Your walk of {{distance}} is saved.",
-    nothingSaved: "Your position was never found, so there was no walk to save.",
+    nothingSaved: "Your location was never found, so there was no walk to save.",
     interrupted: "Footprints are not being recorded. Check that the phone has free space, then switch them off and on.",
     distance: "Distance",
     duration: "Time",
@@ -135,7 +137,7 @@ export const footprints = defineTexts({
     deletion: {
       action: "Delete this walk",
       title: "Delete this walk?",
-      message: "It cannot be brought back. Your steps stay as they are.",
+      message: "This cannot be undone. Your steps stay as they are.",
       confirm: "Delete",
     },
   },

@@ -2,7 +2,7 @@ import { defineTexts } from "../define-texts";
 
 export const map = defineTexts({
   ja: {
-    spoken: "市内の地図。同じスポットを「一覧」から確認できます。",
+    spoken: "市内のマップ。同じスポットを「一覧」から確認できます。",
     chooser: "この場所のスポット（{{number}}件）",
     chips: {
       all: "すべて",
@@ -22,17 +22,14 @@ export const map = defineTexts({
       zoomOut: "縮小",
       findMe: "現在地を表示",
     },
-    notFetched: {
-      title: "まだ情報を受け取っていません",
-      note: "インターネットにつながると、市のスポットとコースが表示されます。",
-    },
+    notFetched: "通信できるようになると、市のスポットとコースが表示されます。",
     position: {
       title: "現在地を表示できません",
-      denied: "端末の設定で、このアプリに位置情報の利用を許可してください。",
-      off: "端末の位置情報がオフになっています。端末の設定でオンにしてください。",
-      approximate: "おおよその位置しかわかりません。端末の設定で「正確な位置情報」をオンにしてください。",
-      noFix: "位置を確認できませんでした。空の見える場所で、もう一度お試しください。",
-      outside: "現在地は、市の地図の範囲の外です。",
+      denied: "スマートフォンの設定で、このアプリに位置情報の利用を許可してください。",
+      off: "位置情報がオフになっています。スマートフォンの設定でオンにしてください。",
+      approximate: "おおよその位置しかわかりません。スマートフォンの設定で「正確な位置情報」をオンにしてください。",
+      noFix: "現在地を確認できませんでした。空の見える場所で、もう一度お試しください。",
+      outside: "現在地は、マップの範囲外です。",
     },
     measure: {
       firstPoint: "測り始める場所をタップ",
@@ -42,9 +39,9 @@ export const map = defineTexts({
     },
     add: {
       prompt: "登録する場所をタップしてください",
-      shortcut: "地図の長押しでも、いつでも登録できます。",
+      shortcut: "マップの長押しでも、いつでも登録できます。",
       here: "現在地を登録する",
-      tip: "地図を長押しすると、お気に入りの場所を登録できます。",
+      tip: "マップを長押しすると、お気に入りの場所を登録できます。",
     },
     custom: {
       addTitle: "マイスポットの登録",
@@ -53,7 +50,7 @@ export const map = defineTexts({
       name: "名前",
       nameHint: "{{max}}文字まで。",
       note: "メモ（任意）",
-      noteHint: "マイスポットは、この端末にだけ保存されます。",
+      noteHint: "マイスポットは、このスマートフォンだけに保存されます。",
       errors: {
         empty: "名前を入力してください。",
         too_long: "{{max}}文字以内で入力してください。",
@@ -74,7 +71,7 @@ export const map = defineTexts({
       count_one: "{{number}}件",
       count_other: "{{number}}件",
       emptyTitle: "スポットがありません",
-      emptyMessage: "ほかの種類を選ぶか、地図を長押ししてマイスポットを登録してください。",
+      emptyMessage: "ほかの種類を選ぶか、マップを長押ししてマイスポットを登録してください。",
     },
     routes: {
       title: "おすすめコース",
@@ -86,7 +83,7 @@ export const map = defineTexts({
       spoken: "{{name}}、{{length}}、約{{minutes}}分",
       emptyTitle: "コースはまだありません",
       emptyMessage: "市がコースを公開すると、ここに表示されます。",
-      goneTitle: "このコースは公開を終了しました",
+      goneTitle: "このコースは\n公開を終了しました",
       goneMessage: "前の画面に戻って、ほかのコースをお選びください。",
     },
   },
@@ -109,18 +106,15 @@ export const map = defineTexts({
       add: "Add",
       zoomIn: "Zoom in",
       zoomOut: "Zoom out",
-      findMe: "Show my position",
+      findMe: "Show my location",
     },
-    notFetched: {
-      title: "Nothing has arrived yet",
-      note: "The city's spots and routes will appear once you are online.",
-    },
+    notFetched: "The city's spots and routes will appear once you are online.",
     position: {
-      title: "Your position cannot be shown",
+      title: "Your location cannot be shown",
       denied: "Allow this app to use your location in the phone's settings.",
       off: "Location is switched off on this phone. Switch it on in the phone's settings.",
-      approximate: "Only a rough position is known. Turn on precise location in the phone's settings.",
-      noFix: "The phone found no position. Try again under open sky.",
+      approximate: "Your location is only approximate. Turn on precise location in the phone's settings.",
+      noFix: "Your location was not found. Try again under open sky.",
       outside: "You are outside the area of the city's map.",
     },
     measure: {
@@ -132,7 +126,7 @@ export const map = defineTexts({
     add: {
       prompt: "Tap the place to save",
       shortcut: "You can also touch and hold the map at any time.",
-      here: "Use my position",
+      here: "Use my location",
       tip: "Touch and hold the map to save a spot.",
     },
     custom: {
@@ -169,7 +163,7 @@ export const map = defineTexts({
       title: "Walking routes",
       detailTitle: "Route",
       length: "Length",
-      time: "Usual time",
+      time: "Estimated time",
       minutes: "min",
       spots: "Along the way",
       spoken: "{{name}}, {{length}}, about {{minutes}} min",

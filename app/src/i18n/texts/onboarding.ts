@@ -2,9 +2,8 @@ import { defineTexts } from "../define-texts";
 
 export const onboarding = defineTexts({
   ja: {
-    progress: "{{total}}ステップ中{{step}}ステップ目",
-    next: "次へ",
-    allow: "次へ進む",
+    progress: "全{{total}}ページ中{{step}}ページ目",
+    next: "次へ進む",
     welcome: {
       official: "{{city}}公式ウォーキングアプリ",
       safetyTitle: "安全のためのお願い",
@@ -15,29 +14,28 @@ export const onboarding = defineTexts({
     },
     nickname: {
       title: "ニックネームを決めましょう",
-      body: "ランキングで、ほかの参加者に表示されます。本名は避けてください。あとから変更できます。",
+      body: "ランキングで、ほかの方に表示されます。本名は避けてください。あとから変更できます。",
       hint: "{{max}}文字まで。空欄のときは「{{fallback}}」になります。",
     },
     health: {
-      title: "ヘルスケアの歩数を使います",
-      body: "スマートフォンやスマートウォッチが記録した歩数を読み取ります。アプリを閉じている間の歩数も数えられます。",
+      title: "記録された歩数を読み取ります",
+      body: "スマートフォンやスマートウォッチが「{{health}}」に記録した歩数を読み取ります。アプリを閉じている間の歩数も数えられます。",
       note: "読み取るのは歩数だけです。ほかの健康データは読み取りません。",
     },
     motion: {
       title: "センサーでも歩数を数えます",
-      body: "ヘルスケアに歩数がないときは、スマートフォンのモーションセンサーで数えます。",
+      body: "「{{health}}」に歩数がないときは、スマートフォンの動きを感じ取るモーションセンサーで数えます。",
       note: "歩数を数えるのに、位置情報は使いません。",
     },
     notifications: {
-      title: "市からのお知らせを届けます",
-      body: "ウォーキング大会やキャンペーンのご案内を、通知でお知らせします。",
-      note: "通知は、端末の設定からいつでもオフにできます。",
+      title: "市からのお知らせが届きます",
+      body: "ウォーキング大会やキャンペーンのご案内を、通知でお届けします。",
+      note: "通知は、スマートフォンの設定からいつでもオフにできます。",
     },
   },
   en: {
-    progress: "Step {{step}} of {{total}}",
-    next: "Next",
-    allow: "Continue",
+    progress: "Page {{step}} of {{total}}",
+    next: "Continue",
     welcome: {
       official: "The official walking app of {{city}}",
       safetyTitle: "Please walk safely",
@@ -53,12 +51,12 @@ export const onboarding = defineTexts({
     },
     health: {
       title: "Use steps from your health data",
-      body: "The app reads the steps that your phone or watch has recorded, also while the app is closed.",
+      body: "The app reads the steps that your phone or watch has recorded in {{health}}, including those taken while the app is closed.",
       note: "Only steps are read, and no other health data.",
     },
     motion: {
       title: "Count with the motion sensor too",
-      body: "When health data has no steps, the phone's motion sensor counts them.",
+      body: "When {{health}} has no steps, the phone's motion sensor counts them.",
       note: "Counting steps does not use your location.",
     },
     notifications: {

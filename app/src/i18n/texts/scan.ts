@@ -3,25 +3,25 @@ import { defineTexts } from "../define-texts";
 export const scan = defineTexts({
   ja: {
     title: "QRコードを読み取る",
-    aim: "立ち止まって、案内板のQRコードを\n枠の中に写してください。",
+    aim: "立ち止まって、案内板のQRコードを枠の中に写してください。",
     busy: "確認しています。\nそのままお待ちください。",
     torch: "ライト",
     notAppCode: {
-      title: "このアプリのコードではありません",
+      title: "対象外のQRコードです",
       message: "市の案内板やポスターにあるQRコードを写してください。",
     },
     camera: {
       title: "カメラを使います",
       ask: "QRコードを読み取るには、カメラの許可が必要です。映像は保存も送信もしません。",
       allow: "次へ進む",
-      deniedTitle: "カメラが許可されていません",
-      denied: "QRコードを読み取るには、端末の設定でカメラを許可してください。",
+      deniedTitle: "カメラの許可が必要です",
+      denied: "QRコードを読み取るには、スマートフォンの設定でカメラを許可してください。",
       failedTitle: "カメラを起動できませんでした",
       failed: "カメラを使っているほかのアプリを閉じて、もう一度お試しください。",
     },
     stamped: "スタンプを押しました",
     cardComplete: "スタンプがそろいました",
-    alreadyStamped: "このスタンプは獲得済みです",
+    alreadyStamped: "獲得済みのスタンプです",
     seeCard: "スタンプカードを見る",
     seeCampaign: "キャンペーンを見る",
     offlineHint: "このコードの確認には通信が必要です。",
@@ -33,20 +33,21 @@ export const scan = defineTexts({
     ended: { title: "キャンペーンは終了しました", message: "「{{campaign}}」は{{date}}に終了しました。" },
     refusals: {
       position_too_rough: {
-        title: "現在地を正確に確認できません",
-        message: "空がよく見える場所で少し待ってから、もう一度お試しください。",
+        title: "現在地を特定できません",
+        message: "空の見える場所で少し待ってから、もう一度お試しください。",
       },
       location_denied: {
-        title: "位置情報が許可されていません",
-        message: "スポットにいることを確かめるため、端末の設定で位置情報を許可してください。現在地は保存しません。",
+        title: "位置情報の許可が必要です",
+        message:
+          "スポットにいることを確かめるため、スマートフォンの設定で位置情報を許可してください。現在地は保存しません。",
       },
       location_off: {
-        title: "位置情報がオフになっています",
-        message: "スポットにいることを確かめるため、端末の設定で位置情報をオンにしてください。",
+        title: "位置情報がオフです",
+        message: "スポットにいることを確かめるため、スマートフォンの設定で位置情報をオンにしてください。",
       },
       location_approximate: {
         title: "正確な位置情報が必要です",
-        message: "端末の設定で、このアプリの「正確な位置情報」をオンにしてください。",
+        message: "スマートフォンの設定で、このアプリの「正確な位置情報」をオンにしてください。",
       },
       needs_no_stamps: {
         title: "チェックインは不要です",
@@ -95,7 +96,7 @@ export const scan = defineTexts({
     ended: { title: "This campaign has ended", message: "{{campaign}} ended on {{date}}." },
     refusals: {
       position_too_rough: {
-        title: "Your position is too rough",
+        title: "Your location is not precise enough",
         message: "Wait a moment where you can see the sky, then try again.",
       },
       location_denied: {

@@ -29,7 +29,7 @@ export const spots = defineTexts({
     showDistance: "ここからの距離を表示",
     needsLocation: "位置情報をオンにすると、ここからの距離がわかります。",
     showOnMap: "マップで見る",
-    mapFailed: "地図を表示できませんでした。端末の空き容量を確かめてください。",
+    mapFailed: "マップを表示できませんでした。スマートフォンの空き容量を確かめてください。",
   },
   en: {
     categories: {
@@ -55,7 +55,7 @@ export const spots = defineTexts({
       pet: "Pet",
     },
     distanceFromMe: "{{distance}} from me",
-    findingPosition: "Finding your position",
+    findingPosition: "Finding your location",
     showDistance: "Show distance from me",
     needsLocation: "Turn location on to see how far away this is.",
     showOnMap: "Show on map",

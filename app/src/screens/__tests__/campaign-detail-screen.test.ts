@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { happen, openApp, press, restartApp } from "@/test/open-app";
+import { happen, openApp, press, restartApp, TAB } from "@/test/open-app";
 import { phoneInRally } from "@/test/rally";
 import { openScanner, scan } from "@/test/scanning";
 import { at, createTestPhone } from "@/test/test-phone";
@@ -23,7 +23,7 @@ describe("the Campaigns tab", () => {
     await openApp(phone);
     await happen(() => phone.walk(1200));
 
-    await press("Campaigns", "tab");
+    await press("Campaigns", TAB);
 
     const card = await screen.findByRole("button", { name: /21 days left.*Mon, Mar 1 – Wed, Mar 31/ });
     expect(card).toHaveTextContent(/3,800 steps and 2 stamps to go/);
@@ -31,13 +31,13 @@ describe("the Campaigns tab", () => {
 
   it.each([
     [true, "No campaign is running"],
-    [false, "Campaigns have not arrived yet"],
+    [false, "Not downloaded yet"],
   ])("with nothing to list, and online %s, says %j", async (isOnline, words) => {
     const phone = createTestPhone();
     phone.online.set(isOnline);
     await openApp(phone);
 
-    await press("Campaigns", "tab");
+    await press("Campaigns", TAB);
 
     expect(await screen.findByText(words)).toBeOnTheScreen();
   });

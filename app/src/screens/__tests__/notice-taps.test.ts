@@ -1,7 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { listReadIds } from "@/storage/notice-marks";
 import { aNotice } from "@/test/examples";
-import { happen, launchApp, openApp, press, restartApp } from "@/test/open-app";
+import { happen, launchApp, openApp, press, restartApp, TAB } from "@/test/open-app";
 import { createTestPhone, onboard } from "@/test/test-phone";
 
 const findHeading = (name) => screen.findByRole("heading", { name });
@@ -37,7 +37,7 @@ test("the launch after a tapped one shows Home", async () => {
   await screen.findByRole("button", { name: /^Walking day/ });
   await happen();
 
-  expect(screen.getByRole("tab", { name: "Home", selected: true })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB, { name: "Home", selected: true })).toBeOnTheScreen();
 });
 
 test("a tap brings the app back from the background at the notice", async () => {
@@ -67,7 +67,7 @@ test("a tap during onboarding opens the notice once onboarding is done", async (
   await press("I understand");
 
   await happen(() => phone.push.tap("n7"));
-  for (const button of ["Next", "Continue", "Continue", "Continue"]) await press(button);
+  for (const button of ["Continue", "Continue", "Continue", "Continue"]) await press(button);
 
   expect(await findHeading("Walking day")).toBeOnTheScreen();
 });

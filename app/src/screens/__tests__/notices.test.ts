@@ -80,6 +80,14 @@ describe("a notice", () => {
     expect(await screen.findByText("<b>Free</b> {{entry}}")).toBeOnTheScreen();
   });
 
+  test("draws a curly apostrophe as the plain one, which leaves no gap", async () => {
+    await openWith(aNotice({ bodyEn: "The city’s walk" }));
+
+    await press(/Walking day/);
+
+    expect(await screen.findByText("The city's walk")).toBeOnTheScreen();
+  });
+
   test.each([
     ["in its text", "https://example.com/walk", "link"],
     ["from the row below it", /^Open the web page/, "button"],

@@ -1,6 +1,6 @@
 import { offsetPosition, SECOND_MS } from "@machiayumi/contract";
 import { screen } from "@testing-library/react-native";
-import { FIX_WAIT_MS } from "@/domain/campaigns/wait-for-fix";
+import { FIX_WAIT_MS } from "@/domain/position/wait-for-fix";
 import { happen, openApp, press } from "@/test/open-app";
 import { BRIDGE, phoneInRally, postsFrom } from "@/test/rally";
 import { openScanner, scan } from "@/test/scanning";
@@ -82,7 +82,7 @@ describe("the scanner", () => {
 
     await happen(() => phone.clock.advance(FIX_WAIT_MS));
 
-    expect(await screen.findByText("Your position is too rough")).toBeOnTheScreen();
+    expect(await screen.findByText("Your location is not precise enough")).toBeOnTheScreen();
   });
 
   it("retries a check-in that failed offline, with no second scan", async () => {

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { Button, type ButtonProps } from "@/components/form/button";
+import { Button, type ButtonProps } from "./button";
 import { Row } from "@/components/layout/row";
 
 /** Two buttons side by side, or one above the other when large text needs the width. */

@@ -1,20 +1,16 @@
 import { textIn, type ArAsset, type Spot } from "@machiayumi/contract";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Sheet } from "@/components/dialog/sheet";
+import { Picture } from "@/components/display/picture";
 import { Text } from "@/components/display/text";
 import { RADIUS } from "@/constants/layout";
-import { useColors } from "@/hooks/display/use-colors";
 import { useLanguage } from "@/hooks/display/use-language";
-import { Artwork } from "./artwork";
 
-export function InfoCard({ spot, asset, onClose }: { spot: Spot; asset: ArAsset; onClose: () => void }) {
-  const colors = useColors();
+export function StorySheet({ spot, asset, onClose }: { spot: Spot; asset: ArAsset; onClose: () => void }) {
   const language = useLanguage();
   return (
     <Sheet title={textIn(language, spot, "name")} onClose={onClose}>
-      <View style={[styles.plate, { backgroundColor: colors.primaryTint }]}>
-        <Artwork asset={asset} />
-      </View>
+      <Picture path={asset.imageUrl} contentFit="contain" style={styles.plate} />
       <Text>{textIn(language, asset, "infoText") || textIn(language, spot, "description")}</Text>
     </Sheet>
   );

@@ -9,7 +9,7 @@ interface Props extends Pick<ListRowProps, "label" | "hint" | "icon"> {
 }
 
 /** The whole row is the switch, for a finger and for a screen reader. */
-export function SwitchRow({ value, onChange, ...row }: Props) {
+export function ToggleRow({ value, onChange, ...row }: Props) {
   return (
     <Touchable
       role="switch"

@@ -2,7 +2,7 @@ import type { Editor } from "@machiayumi/contract/admin/editors";
 import { queryOptions, type QueryClient } from "@tanstack/react-query";
 import { createContext, use } from "react";
 import { getJson } from "./client";
-import { problemOf } from "./problems";
+import { serverProblem } from "./problems";
 
 interface Session {
   editor: Editor;
@@ -22,7 +22,7 @@ async function fetchSession(): Promise<Session | null> {
 export const sessionQuery = queryOptions({ queryKey: ["session"], queryFn: fetchSession, staleTime: "static" });
 
 export function isSignedOut(error: unknown): boolean {
-  return problemOf(error)?.code === "unauthorized";
+  return serverProblem(error)?.code === "unauthorized";
 }
 
 export function markSessionExpired(client: QueryClient) {

@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 import { toast } from "sonner";
-import { problemMessage, problemOf } from "@/api/problems";
+import { problemMessage, serverProblem } from "@/api/problems";
 import { isSignedOut, markSessionExpired } from "@/api/session";
 
 declare module "@tanstack/react-query" {
@@ -13,7 +13,7 @@ declare module "@tanstack/react-query" {
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     // "always": without a connection a call fails and says so, where the default would wait in silence.
-    queries: { networkMode: "always", retry: (failures, error) => failures < 1 && !problemOf(error) },
+    queries: { networkMode: "always", retry: (failures, error) => failures < 1 && !serverProblem(error) },
     mutations: { networkMode: "always" },
   },
   queryCache: new QueryCache({

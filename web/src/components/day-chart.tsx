@@ -1,8 +1,9 @@
 import type { CityDate } from "@machiayumi/contract";
 import { Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis } from "recharts";
 import { useFormat } from "@/hooks/use-format";
+import { ColorKey } from "./color-key";
 
-export interface ChartDay {
+interface ChartDay {
   date: CityDate;
   value: number | null;
   /** Drawn in the accent colour. */
@@ -18,13 +19,15 @@ interface Props {
   height: number;
 }
 
+const PLAIN = "var(--color-primary)";
+const MARKED = "var(--color-accent)";
 const PIXELS_PER_TICK = 50;
 const TICK = { fill: "var(--color-quiet)", fontSize: 13 };
 
 /** One bar a day. The pointer and the arrow keys both show a day's figure, and a screen reader says it. */
 export function DayChart({ name, summary, days, height }: Props) {
   const format = useFormat();
-  const bars = days.map((day) => ({ ...day, fill: day.isMarked ? "var(--color-accent)" : "var(--color-primary)" }));
+  const bars = days.map((day) => ({ ...day, fill: day.isMarked ? MARKED : PLAIN }));
 
   function describeDay({ label }: { label?: string | number }) {
     const day = days.find(({ date }) => date === label);
@@ -68,9 +71,11 @@ export function DayChart({ name, summary, days, height }: Props) {
 /** Says what the two colours of the bars mean. */
 export function ChartKey({ plain, marked }: { plain: string; marked: string }) {
   return (
-    <p className="flex flex-wrap gap-x-4 text-sm text-quiet *:before:mr-1.5 *:before:inline-block *:before:size-3 *:before:rounded-xs">
-      <span className="before:bg-primary">{plain}</span>
-      <span className="before:bg-accent">{marked}</span>
-    </p>
+    <ColorKey
+      entries={[
+        { label: plain, color: PLAIN },
+        { label: marked, color: MARKED },
+      ]}
+    />
   );
 }

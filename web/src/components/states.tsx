@@ -26,7 +26,7 @@ export function EmptyState({ icon: Icon, title, hint, action }: EmptyStateProps)
   );
 }
 
-export function NoMatches() {
+export function NothingFound() {
   const { t } = useTranslation();
   return <EmptyState icon={SearchX} title={t("common.noMatches")} hint={t("common.noMatchesHint")} />;
 }
@@ -42,17 +42,8 @@ export function LoadingState() {
   );
 }
 
-interface LoadedProps<Data> {
-  query: UseQueryResult<Data>;
-  children: (data: Data) => ReactNode;
-}
-
-/** Shows a query's loading or error state until it has data. A failed refresh leaves the data in place. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+export function LoadFailed({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation();
-
-  if (query.data !== undefined) return children(query.data);
-  if (!query.isError) return <LoadingState />;
   return (
     <div role="alert">
       <EmptyState
@@ -67,4 +58,15 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
       />
     </div>
   );
+}
+
+interface LoadedProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's loading or error state until it has data. A failed refresh leaves the data in place. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  return query.isError ? <LoadFailed query={query} /> : <LoadingState />;
 }

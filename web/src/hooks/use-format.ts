@@ -1,4 +1,4 @@
-import { cityDateTimeOf, type CityDate, type Language } from "@machiayumi/contract";
+import { cityDateOf, cityDateTimeOf, type CityDate, type Language } from "@machiayumi/contract";
 import { useLanguage } from "@/lib/language";
 
 function formatsIn(locale: string, rangeMark: string) {
@@ -13,6 +13,8 @@ function formatsIn(locale: string, rangeMark: string) {
     monthDay: (day: CityDate) => monthDays.format(new Date(day)),
     period: (from: CityDate, to: CityDate) => date(from) + rangeMark + date(to),
     number: (value: number) => numbers.format(value),
+    /** The city's date at an ISO instant. */
+    dateAt: (instant: string) => date(cityDateOf(Date.parse(instant))),
     /** An ISO instant, in city time. */
     dateTime(instant: string) {
       const wallClock = cityDateTimeOf(Date.parse(instant));

@@ -13,6 +13,9 @@ export function useListParams() {
   return {
     page: pageQuerySchema.safeParse(Object.fromEntries(params)).data?.page ?? 1,
     filter: (name: string) => params.get(name) ?? "",
+    /** A filter's value, if it is one of `values`. */
+    choice: <Value extends string>(name: string, values: readonly Value[]) =>
+      values.find((value) => value === params.get(name)),
     setPage: (page: number) => setParams(change({ page: String(page) })),
     setFilter: (name: string, value: string) => setParams(change({ [name]: value, page: "" }), { replace: true }),
   };

@@ -36,5 +36,5 @@ export function chooseTheme(choice: ThemeChoice) {
   for (const listener of listeners) listener();
 }
 
-export const useThemeChoice = () => useSyncExternalStore(subscribe, themeChoice);
+export const useChosenTheme = () => useSyncExternalStore(subscribe, themeChoice);
 export const useColorScheme = () => useSyncExternalStore(subscribe, colorScheme);

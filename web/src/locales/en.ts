@@ -33,7 +33,15 @@ export const en: typeof ja = {
     mileageShop: "Health mileage shop",
     arSpot: "AR spot",
   },
-  phases: { upcoming: "Upcoming", running: "Running", entryOnly: "Taking last entries", closed: "Closed" },
+  stages: {
+    upcoming: "Coming soon",
+    running: "On now",
+    entryOnly: "Last entries",
+    awaitingDraw: "Ready to draw",
+    drawn: "Drawn",
+    closed: "Ended",
+  },
+  routeFigures: { length: "Length", time: "Estimated time", minutes: "min" },
   entryFields: {
     name: "Name",
     kana: "Name in kana",

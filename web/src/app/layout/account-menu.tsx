@@ -7,7 +7,7 @@ import { useSignedInEditor } from "@/api/session";
 import { Initial } from "@/components/initial";
 import { paths } from "@/config/paths";
 import { chooseLanguage, LANGUAGE_NAMES, useLanguage } from "@/lib/language";
-import { chooseTheme, THEME_CHOICES, useThemeChoice } from "@/lib/theme";
+import { chooseTheme, THEME_CHOICES, useChosenTheme } from "@/lib/theme";
 
 const ITEM =
   "flex min-h-control cursor-pointer items-center gap-3 rounded-lg px-3 -outline-offset-2 data-highlighted:bg-primary-soft";
@@ -16,7 +16,7 @@ export function AccountMenu({ onNavigate }: { onNavigate?: () => void }) {
   const { t } = useTranslation();
   const { name, email } = useSignedInEditor();
   const language = useLanguage();
-  const theme = useThemeChoice();
+  const theme = useChosenTheme();
 
   return (
     <DropdownMenu.Root modal={false}>

@@ -2,19 +2,18 @@ import { AUDIT_ACTIONS } from "@machiayumi/contract/admin/audit";
 import { useTranslation } from "react-i18next";
 import { Select } from "@/components/form/controls";
 import { Page } from "@/components/page";
-import { Paging } from "@/components/paging";
+import { PagedList } from "@/components/paged-list";
 import { Panel } from "@/components/panel";
 import { SearchBox } from "@/components/search-box";
-import { Loaded, NoMatches } from "@/components/states";
 import { useListParams } from "@/hooks/use-list-params";
 import { useAuditLines } from "../api/audit";
 import { AuditTable } from "./audit-table";
 
 export function AuditPage() {
   const { t } = useTranslation();
-  const { page, setPage, filter, setFilter } = useListParams();
+  const { page, filter, choice, setFilter } = useListParams();
   const search = filter("search");
-  const action = AUDIT_ACTIONS.find((each) => each === filter("action"));
+  const action = choice("action", AUDIT_ACTIONS);
   const lines = useAuditLines({ page, search, action });
 
   return (
@@ -36,18 +35,7 @@ export function AuditPage() {
             ))}
           </Select>
         </search>
-        <Loaded query={lines}>
-          {({ rows, total }) =>
-            total === 0 ? (
-              <NoMatches />
-            ) : (
-              <>
-                <AuditTable lines={rows} />
-                <Paging page={page} total={total} onChange={setPage} />
-              </>
-            )
-          }
-        </Loaded>
+        <PagedList query={lines}>{({ rows }) => <AuditTable lines={rows} />}</PagedList>
       </Panel>
     </Page>
   );

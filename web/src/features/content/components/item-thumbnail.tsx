@@ -2,8 +2,8 @@ import { city, type ContentKind } from "@machiayumi/contract";
 import { imageOf } from "@machiayumi/contract/admin/content";
 import { Thumbnail } from "@/components/thumbnail";
 import { KIND_ICONS } from "@/config/icons";
+import type { Polyline } from "@/lib/polyline";
 import type { Item } from "../utils/form-values";
-import type { Polyline } from "../utils/polyline";
 import { CategoryPin } from "./category-pin";
 
 // Away from the equator, a degree of longitude is shorter than one of latitude.

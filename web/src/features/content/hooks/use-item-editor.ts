@@ -43,14 +43,14 @@ export function useItemEditor(kind: ContentKind, opened: ContentRecord | undefin
     form.reset({ ...values, ...edits }, { keepDefaultValues: true });
   }
 
-  function afterSave(record: ContentRecord) {
+  function finishSaving(record: ContentRecord) {
     toast.success(t(`content.editor.saved.${record.status}`));
     if (record.status !== "draft") leaveFor(listPath);
     else if (opened) startFrom(record);
     else leaveFor(paths.editContent(kind, record.item.id));
   }
 
-  function afterDelete() {
+  function finishDeleting() {
     toast.success(t("content.editor.deleted"));
     leaveFor(listPath);
   }
@@ -59,12 +59,12 @@ export function useItemEditor(kind: ContentKind, opened: ContentRecord | undefin
     // The last save's "Saved" must not stand beside this one's failure.
     toast.dismiss();
     dismissError();
-    saving.mutate({ item, published, version: saved?.version ?? 0 }, { onSuccess: afterSave });
+    saving.mutate({ item, published, version: saved?.version ?? 0 }, { onSuccess: finishSaving });
   }
 
   function deleteDraft(draft: ContentRecord) {
     dismissError();
-    deleting.mutate(draft, { onSuccess: afterDelete });
+    deleting.mutate(draft, { onSuccess: finishDeleting });
   }
 
   const error = saving.error ?? deleting.error;

@@ -1,7 +1,7 @@
 import type { LatLng, Route } from "@machiayumi/contract";
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { rounded, type Polyline } from "../utils/polyline";
+import { rounded, type Polyline } from "@/lib/polyline";
 
 export type RouteDrawing = ReturnType<typeof useRouteDrawing>;
 

@@ -1,14 +1,14 @@
 export const ja = {
   kinds: {
     spots: {
-      description: "アプリの地図に表示する施設や名所です。",
+      description: "アプリのマップに表示する施設や名所です。",
       add: "スポットを追加",
-      onPublish: "アプリの地図に表示されます。",
+      onPublish: "アプリのマップに表示されます。",
     },
     routes: {
-      description: "地図に線で表示する、おすすめのウォーキングコースです。",
+      description: "マップに線で表示する、おすすめのウォーキングコースです。",
       add: "コースを追加",
-      onPublish: "アプリの地図とコース一覧に表示されます。",
+      onPublish: "アプリのマップとコース一覧に表示されます。",
     },
     arAssets: {
       description: "現地でカメラをかざすと現れる画像と、その解説です。",
@@ -23,7 +23,7 @@ export const ja = {
     notices: {
       description: "アプリの利用者に届けるお知らせです。日時を指定して予約もできます。",
       add: "お知らせを作成",
-      onPublish: "公開日時になると、利用者のスマートフォンに通知されます。届いた通知は取り消せません。",
+      onPublish: "すぐに公開され、利用者のスマートフォンに通知されます。届いた通知は取り消せません。",
     },
     campaigns: {
       description: "歩数やスタンプの条件を満たすと応募できる、プレゼント企画です。",
@@ -61,7 +61,7 @@ export const ja = {
     imageUrl: "画像",
     polyline: "道順",
     lengthM: "距離",
-    estMinutes: "所要時間",
+    estMinutes: "時間の目安",
     spotId: "スポット",
     bearingDeg: "方角",
     heightM: "高さ",
@@ -75,7 +75,7 @@ export const ja = {
     entryFormFields: "応募フォーム",
     updatedAt: "更新日時",
   },
-  units: { steps: "歩", minutes: "分", degrees: "度" },
+  units: { steps: "歩", degrees: "度" },
   texts: {
     title: "内容",
     hint: "英語が空欄の項目は、英語表示のアプリでも日本語で表示されます。",
@@ -91,7 +91,6 @@ export const ja = {
     update: "変更を公開する",
     withdraw: "公開を停止",
     delete: "下書きを削除",
-    unsaved: "未保存の変更があります",
     savedAt: "{{time}} に保存",
     invalid: "入力内容に不備があります。赤字の項目をお確かめください。",
     publishTitle: "公開しますか？",
@@ -130,12 +129,12 @@ export const ja = {
   },
   position: {
     title: "位置",
-    hint: "地図をクリックするか、緯度と経度を入力してください。",
-    keyboard: "矢印キーで地図を動かし、Enter キーで中央の位置を選べます。",
-    outside: "この位置は市の地図の範囲外です。緯度と経度をお確かめください。",
+    hint: "マップをクリックするか、緯度と経度を入力してください。",
+    keyboard: "矢印キーでマップを動かし、Enter キーで中央の位置を選べます。",
+    outside: "この位置は市のマップの範囲外です。緯度と経度をお確かめください。",
   },
   route: {
-    hint: "歩く順に地図をクリックします。置いた地点はドラッグで動かせます。",
+    hint: "歩く順にマップをクリックします。置いた地点はドラッグで動かせます。",
     undo: "元に戻す",
     returnToStart: "スタートにつなぐ",
     splitAfter: "次の地点との間に地点を追加",
@@ -145,9 +144,9 @@ export const ja = {
     point: "地点 {{number}} / {{total}}",
     previousPoint: "前の地点",
     nextPoint: "次の地点",
-    moveToCentre: "この地点を地図の中央へ動かす",
+    moveToCentre: "この地点をマップの中央へ動かす",
     removePoint: "この地点を削除",
-    tooShort: "地図上に2つ以上の地点を置いてください",
+    tooShort: "マップ上に2つ以上の地点を置いてください",
   },
   spotPicker: {
     title: "スポットを選ぶ",
@@ -168,12 +167,14 @@ export const ja = {
     later: "日時を指定して予約する",
     time: "日時",
     cityTime: "市の時刻で指定します。",
+    onSchedule: "{{time}} に公開され、利用者のスマートフォンに通知されます。それまでは変更や公開の停止ができます。",
     past: "この日時は過ぎているため、公開するとすぐに届きます。",
   },
   campaign: {
     rules: "期間と条件",
     periodHint: "終了日のあとも{{days}}日間は応募できます。",
     formHint: "賞品の発送や連絡に必要な項目だけを選んでください。回答は終了の{{days}}日後に消去されます。",
+    noContact: "このままでは当選者に連絡できません。住所・電話番号・メールアドレスのいずれかを選んでください。",
     question: "質問 {{number}}",
     addQuestion: "自由記述の質問を追加",
     removeQuestion: "質問 {{number}} を削除",

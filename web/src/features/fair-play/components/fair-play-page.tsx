@@ -2,25 +2,25 @@ import { WALKER_LISTS } from "@machiayumi/contract/admin/fair-play";
 import { ShieldCheck } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/page";
-import { Paging } from "@/components/paging";
+import { PagedList } from "@/components/paged-list";
 import { Panel } from "@/components/panel";
 import { SearchBox } from "@/components/search-box";
 import { Segmented } from "@/components/segmented";
-import { EmptyState, Loaded, NoMatches } from "@/components/states";
+import { EmptyState, NothingFound } from "@/components/states";
 import { useListParams } from "@/hooks/use-list-params";
 import { useWalkerReview } from "../api/walkers";
 import { WalkerCard } from "./walker-card";
 
 export function FairPlayPage() {
   const { t } = useTranslation();
-  const { page, setPage, filter, setFilter } = useListParams();
+  const { page, filter, choice, setFilter } = useListParams();
   const search = filter("search");
-  const show = WALKER_LISTS.find((each) => each === filter("show")) ?? "flagged";
+  const show = choice("show", WALKER_LISTS) ?? "flagged";
   const review = useWalkerReview({ page, search, show });
 
   const isSearching = search.trim() !== "";
   const nothing = isSearching ? (
-    <NoMatches />
+    <NothingFound />
   ) : (
     <EmptyState icon={ShieldCheck} title={t(`fairPlay.${show}.empty`)} hint={t(`fairPlay.${show}.emptyHint`)} />
   );
@@ -41,20 +41,11 @@ export function FairPlayPage() {
         </search>
         <p className="text-sm text-quiet">{isSearching ? t("fairPlay.searchHint") : t(`fairPlay.${show}.hint`)}</p>
       </Panel>
-      <Loaded query={review}>
-        {({ rows, total, recentDays }) =>
-          total === 0 ? (
-            <Panel>{nothing}</Panel>
-          ) : (
-            <>
-              {rows.map((walker) => (
-                <WalkerCard key={walker.id} walker={walker} recentDays={recentDays} />
-              ))}
-              <Paging page={page} total={total} onChange={setPage} />
-            </>
-          )
+      <PagedList query={review} empty={<Panel>{nothing}</Panel>}>
+        {({ rows, recentDays }) =>
+          rows.map((walker) => <WalkerCard key={walker.id} walker={walker} recentDays={recentDays} />)
         }
-      </Loaded>
+      </PagedList>
     </Page>
   );
 }

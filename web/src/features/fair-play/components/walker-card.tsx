@@ -1,4 +1,4 @@
-import { cityDateOf, STEP_SOURCES, type DateRange } from "@machiayumi/contract";
+import { STEP_SOURCES, type DateRange } from "@machiayumi/contract";
 import { walkerTag, type ReviewedWalker } from "@machiayumi/contract/admin/fair-play";
 import { Flag } from "lucide-react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,7 @@ import { ChartKey, DayChart } from "@/components/day-chart";
 import { Initial } from "@/components/initial";
 import { useFormat } from "@/hooks/use-format";
 import { chartDays } from "../utils/chart-days";
-import { DecisionButtons } from "./decision-buttons";
+import { WalkerActions } from "./walker-actions";
 
 const FLAGS_SHOWN = 4;
 
@@ -15,7 +15,7 @@ export function WalkerCard({ walker, recentDays }: { walker: ReviewedWalker; rec
   const { t } = useTranslation();
   const format = useFormat();
   const { nickname, flags } = walker;
-  const joined = format.date(cityDateOf(Date.parse(walker.createdAt)));
+  const joined = format.dateAt(walker.createdAt);
   const sources = STEP_SOURCES.filter((each) => walker.days.some(({ source }) => source === each));
 
   return (
@@ -62,7 +62,7 @@ export function WalkerCard({ walker, recentDays }: { walker: ReviewedWalker; rec
           days={chartDays(walker, recentDays)}
         />
       </div>
-      <DecisionButtons walker={walker} />
+      <WalkerActions walker={walker} />
     </article>
   );
 }

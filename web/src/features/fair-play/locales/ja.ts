@@ -6,7 +6,7 @@ export const ja = {
   lists: "表示する利用者",
   flagged: {
     label: "確認待ち",
-    hint: "毎日3万歩以上あるく方も実際にいます。ふだんの歩数と見比べて判断してください。自動で除外されることはありません。",
+    hint: "毎日3万歩以上歩く方も実際にいます。ふだんの歩数と見比べて判断してください。自動で除外されることはありません。",
     empty: "確認待ちの利用者はいません",
     emptyHint: "1日10万歩を超える記録や、5万歩を超える日が週に3日ある記録が届くと、ここに表示されます。",
   },
@@ -18,7 +18,7 @@ export const ja = {
   },
   joined: "{{tag}}・{{date}}に登録",
   optedOut: "ランキング不参加",
-  sources: { health: "ヘルスケアで計測", motion: "端末のセンサーで計測" },
+  sources: { health: "ヘルスケアで計測", motion: "モーションセンサーで計測" },
   flags: {
     over_daily_limit: { title: "1日の上限を超える歩数", detail: "{{date}}に{{steps}}歩（集計対象外）" },
     heavy_week: { title: "5万歩を超える日が週に3日以上", detail: "{{date}}からの週、最多で{{steps}}歩" },

@@ -38,7 +38,7 @@ async function upload<Reply>(path: string, file: PickedFile, options: object, si
   return reply.data;
 }
 
-function usePreview<Reply>(path: string, file: PickedFile, options: object) {
+function useFilePreview<Reply>(path: string, file: PickedFile, options: object) {
   return useQuery({
     queryKey: ["imports", path, file.key, options],
     queryFn: ({ signal }) => upload<Reply>(`${path}/preview`, file, options, signal),
@@ -61,7 +61,7 @@ function useSave<Options extends object, Reply>(path: string, file: PickedFile, 
 }
 
 export function useSpotPreview(file: PickedFile, options: Omit<SpotImportOptions, "publish">) {
-  return usePreview<SpotImportReport>("spots", file, options);
+  return useFilePreview<SpotImportReport>("spots", file, options);
 }
 
 export function useSaveSpots(file: PickedFile, onSaved: (report: SpotImportReport) => void) {
@@ -69,7 +69,7 @@ export function useSaveSpots(file: PickedFile, onSaved: (report: SpotImportRepor
 }
 
 export function useRoutePreview(file: PickedFile, lines: number[] | undefined) {
-  return usePreview<RoutePreview>("route", file, { lines });
+  return useFilePreview<RoutePreview>("route", file, { lines });
 }
 
 export function useSaveRoute(file: PickedFile, onSaved: (result: RouteImportResult) => void) {

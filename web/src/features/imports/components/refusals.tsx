@@ -1,9 +1,9 @@
 import type { Refusal } from "@machiayumi/contract/admin/imports";
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Callout, ProblemCallout } from "@/components/callout";
-import { Loaded } from "@/components/states";
+import { LoadFailed, LoadingState } from "@/components/states";
 import { useFormat } from "@/hooks/use-format";
 import { refusalOf } from "../api/imports";
 
@@ -24,8 +24,17 @@ interface PreviewedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A refused file gets its reason and no retry button, since trying again would change nothing. */
+/** The last preview stays when the next one fails, and with it whatever the editor has chosen and typed. */
 export function Previewed<Data>({ query, children }: PreviewedProps<Data>) {
+  const [last, setLast] = useState(query.data);
+  if (query.data !== undefined && query.data !== last) setLast(query.data);
+  // A refused file gets no retry button, since trying again would change nothing.
   const refusal = refusalOf(query.error);
-  return refusal ? <RefusalCallout refusal={refusal} /> : <Loaded query={query}>{children}</Loaded>;
+
+  return (
+    <>
+      {query.isError && (refusal ? <RefusalCallout refusal={refusal} /> : <LoadFailed query={query} />)}
+      {last === undefined ? query.isPending && <LoadingState /> : children(last)}
+    </>
+  );
 }

@@ -4,11 +4,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/page";
 import { Panel } from "@/components/panel";
+import { RouteFigures } from "@/components/route-figures";
 import { paths } from "@/config/paths";
 import type { PickedFile } from "../api/imports";
 import { DonePanel } from "./done-panel";
 import { FileChooser } from "./file-chooser";
-import { RouteFigures } from "./route/route-figures";
 import { RoutePreview } from "./route/route-preview";
 import { Tips } from "./tips";
 

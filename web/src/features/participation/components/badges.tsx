@@ -28,7 +28,7 @@ export function StageBadges({ stage, isPublished }: CampaignSummary) {
 
   return (
     <span className="flex flex-wrap gap-2">
-      <Badge tone={STAGE_TONES[stage]}>{t(`participation.stages.${stage}`)}</Badge>
+      <Badge tone={STAGE_TONES[stage]}>{t(`stages.${stage}`)}</Badge>
       {!isPublished && <Badge>{t("participation.notPublished")}</Badge>}
     </span>
   );

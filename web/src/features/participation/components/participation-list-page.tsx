@@ -7,9 +7,9 @@ import { Link } from "react-router";
 import { campaignSummariesQuery } from "@/api/campaigns";
 import { ButtonLink } from "@/components/button";
 import { Page } from "@/components/page";
-import { Paging } from "@/components/paging";
+import { PagedList } from "@/components/paged-list";
 import { Panel } from "@/components/panel";
-import { EmptyState, Loaded } from "@/components/states";
+import { EmptyState } from "@/components/states";
 import { Table, type Column } from "@/components/table";
 import { Thumbnail } from "@/components/thumbnail";
 import { paths } from "@/config/paths";
@@ -21,7 +21,7 @@ import { StageBadges } from "./badges";
 export function ParticipationListPage() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { page, setPage } = useListParams();
+  const { page } = useListParams();
   const summaries = useQuery(campaignSummariesQuery(page));
 
   const columns: Column<CampaignSummary>[] = [
@@ -44,32 +44,23 @@ export function ParticipationListPage() {
       {t("participation.create")}
     </ButtonLink>
   );
+  const nothing = (
+    <EmptyState icon={Ticket} title={t("participation.empty")} hint={t("participation.emptyHint")} action={create} />
+  );
 
   return (
     <Page title={t("participation.title")} description={t("participation.description")}>
       <Panel>
-        <Loaded query={summaries}>
-          {({ rows, total }) =>
-            total === 0 ? (
-              <EmptyState
-                icon={Ticket}
-                title={t("participation.empty")}
-                hint={t("participation.emptyHint")}
-                action={create}
-              />
-            ) : (
-              <>
-                <Table
-                  label={t("participation.title")}
-                  columns={columns}
-                  rows={rows}
-                  rowKey={({ campaign }) => campaign.id}
-                />
-                <Paging page={page} total={total} onChange={setPage} />
-              </>
-            )
-          }
-        </Loaded>
+        <PagedList query={summaries} empty={nothing}>
+          {({ rows }) => (
+            <Table
+              label={t("participation.title")}
+              columns={columns}
+              rows={rows}
+              rowKey={({ campaign }) => campaign.id}
+            />
+          )}
+        </PagedList>
       </Panel>
     </Page>
   );

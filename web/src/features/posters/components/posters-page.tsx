@@ -6,11 +6,11 @@ import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
 import { contentListQuery } from "@/api/content";
 import { Page } from "@/components/page";
-import { Paging } from "@/components/paging";
+import { PagedList } from "@/components/paged-list";
 import { Panel } from "@/components/panel";
 import { SearchBox } from "@/components/search-box";
 import { Segmented } from "@/components/segmented";
-import { EmptyState, Loaded, NoMatches } from "@/components/states";
+import { EmptyState, NothingFound } from "@/components/states";
 import { Thumbnail } from "@/components/thumbnail";
 import { paths } from "@/config/paths";
 import { useListParams } from "@/hooks/use-list-params";
@@ -20,13 +20,13 @@ const KINDS = ["campaign", "spot"] as const;
 
 export function PostersPage() {
   const { t } = useTranslation();
-  const { page, setPage, filter, setFilter } = useListParams();
+  const { page, filter, choice, setFilter } = useListParams();
   const search = filter("search");
-  const kind = KINDS.find((each) => each === filter("kind")) ?? "campaign";
+  const kind = choice("kind", KINDS) ?? "campaign";
   const list = useQuery(contentListQuery(`${kind}s`, { page, search }));
 
   const nothing = search ? (
-    <NoMatches />
+    <NothingFound />
   ) : (
     <EmptyState icon={QrCode} title={t("posters.empty")} hint={t(`posters.${kind}.emptyHint`)} />
   );
@@ -44,22 +44,15 @@ export function PostersPage() {
           <SearchBox label={t("posters.search")} value={search} onSearch={(text) => setFilter("search", text)} />
         </search>
         <p className="text-sm text-quiet">{t(`posters.${kind}.hint`)}</p>
-        <Loaded query={list}>
-          {({ rows, total }) =>
-            total === 0 ? (
-              nothing
-            ) : (
-              <>
-                <ul className="grid grid-cols-1 gap-2 md:grid-cols-2">
-                  {rows.map((record) => (
-                    <PosterLink key={record.item.id} record={record} />
-                  ))}
-                </ul>
-                <Paging page={page} total={total} onChange={setPage} />
-              </>
-            )
-          }
-        </Loaded>
+        <PagedList query={list} empty={nothing}>
+          {({ rows }) => (
+            <ul className="grid grid-cols-1 gap-2 md:grid-cols-2">
+              {rows.map((record) => (
+                <PosterLink key={record.item.id} record={record} />
+              ))}
+            </ul>
+          )}
+        </PagedList>
       </Panel>
     </Page>
   );

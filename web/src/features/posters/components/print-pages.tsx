@@ -55,7 +55,7 @@ function PrintPage({ kind, name, sheets }: PrintPageProps) {
     <Page
       title={name ?? t("posters.title")}
       description={t(`posters.${kind}.printHint`)}
-      back={{ to: paths.posters, label: t("posters.title") }}
+      back={{ to: `${paths.posters}?kind=${kind}`, label: t("posters.title") }}
       actions={
         sheetCount > 0 && (
           <Button variant="primary" icon={Printer} onClick={() => window.print()}>

@@ -1,7 +1,7 @@
 import { contentIdSchema } from "@machiayumi/contract";
 import type { ContentRecord } from "@machiayumi/contract/admin/content";
 import { useTranslation } from "react-i18next";
-import { problemOf } from "@/api/problems";
+import { serverProblem } from "@/api/problems";
 import { Button } from "@/components/button";
 import { Callout } from "@/components/callout";
 import { Dialog, DialogActions } from "@/components/dialog";
@@ -37,7 +37,7 @@ export function ConflictDialog({ editing, onSettled }: { editing: ItemEditing; o
       description={t("content.conflict.description")}
       onClose={editing.dismissError}
     >
-      {problemOf(latest.error)?.code === "not_found" ? (
+      {serverProblem(latest.error)?.code === "not_found" ? (
         <>
           <Callout tone="caution">{t("content.conflict.deleted")}</Callout>
           <DialogActions>{keepMine}</DialogActions>

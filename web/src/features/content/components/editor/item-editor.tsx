@@ -1,11 +1,13 @@
 import { textIn, type ContentKind } from "@machiayumi/contract";
 import type { ContentRecord } from "@machiayumi/contract/admin/content";
-import { useState, type ComponentType } from "react";
+import { useEffect, useRef, useState, type ComponentType } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { problemOf } from "@/api/problems";
+import { serverProblem } from "@/api/problems";
 import { Page } from "@/components/page";
+import { CLEAR_OF_BARS } from "@/components/save-bar";
 import { UnsavedGuard } from "@/components/unsaved-guard";
+import { cn } from "@/lib/cn";
 import { useLanguage } from "@/lib/language";
 import { useItemEditor } from "../../hooks/use-item-editor";
 import { ArAssetForm } from "../forms/ar-asset-form";
@@ -37,6 +39,13 @@ export function ItemEditor({ kind, opened }: { kind: ContentKind; opened?: Conte
   const { form, saved } = editing;
   const KindForm = FORMS[kind];
 
+  // The buttons are always in view, so the error that stops a save may be a screen away from them.
+  const fields = useRef<HTMLDivElement>(null);
+  const { submitCount } = form.formState;
+  useEffect(() => {
+    fields.current?.querySelector("[role=alert]")?.scrollIntoView({ block: "center" });
+  }, [submitCount]);
+
   return (
     <Page
       title={saved ? textIn(language, saved, "title") : t(`content.kinds.${kind}.add`)}
@@ -45,13 +54,12 @@ export function ItemEditor({ kind, opened }: { kind: ContentKind; opened?: Conte
       back={{ to: editing.listPath, label: t(`kinds.${kind}`) }}
     >
       <FormProvider {...form}>
-        {/* The scroll margins keep a focused field clear of the bars that stick to the window's edges. */}
-        <div inert={editing.isSaving} className="flex flex-col gap-4 **:scroll-mt-24 **:scroll-mb-36">
+        <div ref={fields} inert={editing.isSaving} className={cn("flex flex-col gap-4", CLEAR_OF_BARS)}>
           <KindForm key={settledConflicts} saved={saved} />
         </div>
         <ActionBar editing={editing} />
       </FormProvider>
-      {problemOf(editing.error)?.code === "edit_conflict" && (
+      {serverProblem(editing.error)?.code === "edit_conflict" && (
         <ConflictDialog editing={editing} onSettled={() => setSettledConflicts(settledConflicts + 1)} />
       )}
       <UnsavedGuard when={form.formState.isDirty} />

@@ -2,13 +2,13 @@ import { CONTENT_KINDS } from "@machiayumi/contract";
 import { ExternalLink } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
-import { problemMessage, problemOf } from "@/api/problems";
+import { problemMessage, serverProblem } from "@/api/problems";
 import { Callout } from "@/components/callout";
 import { paths } from "@/config/paths";
 
 /** The server names an item that stands in the way as "<kind>.<id>". */
 function obstaclesOf(error: Error) {
-  return (problemOf(error)?.errors ?? []).flatMap(({ path, message }) => {
+  return (serverProblem(error)?.errors ?? []).flatMap(({ path, message }) => {
     const [prefix, id] = path.split(".");
     const kind = CONTENT_KINDS.find((each) => each === prefix);
     return kind && id ? [{ kind, to: paths.editContent(kind, id), title: message }] : [];

@@ -4,10 +4,13 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, IconButton } from "@/components/button";
+import { Callout } from "@/components/callout";
 import { Choice, Input } from "@/components/form/controls";
 import { Field, FieldError } from "@/components/form/field";
 import { useFieldError } from "@/components/form/use-field-error";
 import { Panel } from "@/components/panel";
+
+const CONTACT_DETAILS = ["address", "phone", "email"];
 
 export function EntryFormPanel() {
   const { t } = useTranslation();
@@ -43,6 +46,9 @@ export function EntryFormPanel() {
           />
         ))}
       </div>
+      {!details.some((detail) => CONTACT_DETAILS.includes(detail)) && (
+        <Callout tone="caution">{t("content.campaign.noContact")}</Callout>
+      )}
       {questions.map((question, index) => (
         <Question
           key={index}

@@ -4,24 +4,22 @@ import { ArrowLeftRight, Eraser, Flag, Undo2 } from "lucide-react";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { Figure } from "@/components/figure";
 import { FieldError } from "@/components/form/field";
 import { useFieldError } from "@/components/form/use-field-error";
 import { Panel } from "@/components/panel";
-import { useFormat } from "@/hooks/use-format";
+import { RouteFigures } from "@/components/route-figures";
 import { useRouteDrawing } from "../../hooks/use-route-drawing";
 import { PointTools } from "./point-tools";
 import { RouteMap } from "./route-map";
 
 export function PathPanel() {
   const { t } = useTranslation();
-  const format = useFormat();
   const mapRef = useRef<MapRef>(null);
   const drawing = useRouteDrawing();
   const error = useFieldError("polyline");
   const pointCount = drawing.polyline.length;
   const isLine = pointCount >= 2;
-  const { lengthM, estMinutes } = measureRoute(drawing.polyline);
+  const measures = isLine ? measureRoute(drawing.polyline) : { lengthM: 0, estMinutes: 0 };
 
   return (
     <Panel
@@ -46,14 +44,7 @@ export function PathPanel() {
     >
       <FieldError error={error && !isLine ? t("content.route.tooShort") : error} />
       <div className="flex flex-wrap items-center justify-between gap-3">
-        <dl className="flex gap-8">
-          <Figure label={t("content.fields.lengthM")} value={format.distance(lengthM)} />
-          <Figure
-            label={t("content.fields.estMinutes")}
-            value={format.number(isLine ? estMinutes : 0)}
-            unit={t("content.units.minutes")}
-          />
-        </dl>
+        <RouteFigures route={measures} />
         {pointCount > 0 && <PointTools mapRef={mapRef} drawing={drawing} />}
       </div>
       <RouteMap mapRef={mapRef} drawing={drawing} />

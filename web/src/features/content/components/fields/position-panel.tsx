@@ -1,4 +1,4 @@
-import { spotSchema, tidyLine, type LatLng, type Spot } from "@machiayumi/contract";
+import { spotSchema, type LatLng, type Spot } from "@machiayumi/contract";
 import { isInCity } from "@machiayumi/contract/map/bounds";
 import { Marker, type MapRef } from "@vis.gl/react-maplibre";
 import { useRef, type ClipboardEvent } from "react";
@@ -7,13 +7,12 @@ import { useTranslation } from "react-i18next";
 import { Callout } from "@/components/callout";
 import { NumberField } from "@/components/form/fields";
 import { Panel } from "@/components/panel";
-import { rounded } from "../../utils/polyline";
+import { rounded } from "@/lib/polyline";
+import { copiedPosition } from "@/lib/typed-number";
 import { CategoryPin } from "../category-pin";
 import { PickingMap } from "./picking-map";
 
 const placeSchema = spotSchema.pick({ lat: true, lng: true });
-// As map sites copy a position: "33.025, 130.435".
-const COPIED_POSITION = /^(-?\d+\.\d+)[, ]+(-?\d+\.\d+)$/;
 
 export function PositionPanel() {
   const { t } = useTranslation();
@@ -29,10 +28,10 @@ export function PositionPanel() {
   }
 
   function pasteBoth(event: ClipboardEvent) {
-    const copied = COPIED_POSITION.exec(tidyLine(event.clipboardData.getData("text")));
+    const copied = copiedPosition(event.clipboardData.getData("text"));
     if (!copied) return;
     event.preventDefault();
-    moveTo({ lat: Number(copied[1]), lng: Number(copied[2]) });
+    moveTo(copied);
   }
 
   function showPin() {

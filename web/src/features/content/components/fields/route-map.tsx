@@ -6,8 +6,8 @@ import { MapDots } from "@/components/map/map-dots";
 import { MapLine } from "@/components/map/map-line";
 import { useOverlayColors } from "@/components/map/overlay-colors";
 import { cn } from "@/lib/cn";
+import { nearestPointIndex, placesOf } from "@/lib/polyline";
 import type { RouteDrawing } from "../../hooks/use-route-drawing";
-import { nearestPointIndex, placesOf } from "../../utils/polyline";
 import { PickingMap } from "./picking-map";
 
 const DOTS = "route-points";

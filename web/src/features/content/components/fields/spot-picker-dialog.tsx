@@ -7,7 +7,7 @@ import { Button } from "@/components/button";
 import { Dialog, DialogActions } from "@/components/dialog";
 import { Paging } from "@/components/paging";
 import { SearchBox } from "@/components/search-box";
-import { Loaded, NoMatches } from "@/components/states";
+import { Loaded, NothingFound } from "@/components/states";
 import { ItemHeading } from "../item-heading";
 import { StatusBadge } from "../status-badge";
 
@@ -38,7 +38,7 @@ export function SpotPickerDialog({ chosen, onToggle, onClose }: Props) {
         <Loaded query={spots}>
           {({ rows }) =>
             rows.length === 0 ? (
-              <NoMatches />
+              <NothingFound />
             ) : (
               rows.map((spot) => (
                 <button

@@ -7,11 +7,11 @@ import { contentListQuery } from "@/api/content";
 import { ButtonLink } from "@/components/button";
 import { Select } from "@/components/form/controls";
 import { Page } from "@/components/page";
-import { Paging } from "@/components/paging";
+import { PagedList } from "@/components/paged-list";
 import { Panel } from "@/components/panel";
 import { SearchBox } from "@/components/search-box";
 import { Segmented } from "@/components/segmented";
-import { EmptyState, Loaded, NoMatches } from "@/components/states";
+import { EmptyState, NothingFound } from "@/components/states";
 import { KIND_ICONS } from "@/config/icons";
 import { paths } from "@/config/paths";
 import { useListParams } from "@/hooks/use-list-params";
@@ -22,17 +22,17 @@ const IMPORT_PATHS: Partial<Record<ContentKind, string>> = { spots: paths.import
 
 export function ContentListPage({ kind }: { kind: ContentKind }) {
   const { t } = useTranslation();
-  const { page, setPage, filter, setFilter } = useListParams();
+  const { page, filter, choice, setFilter } = useListParams();
   const search = filter("search");
-  const status = SHOWN_STATUSES.find((each) => each === filter("status"));
-  const category = SPOT_CATEGORIES.find((each) => each === filter("category"));
+  const status = choice("status", SHOWN_STATUSES);
+  const category = choice("category", SPOT_CATEGORIES);
   const list = useQuery(contentListQuery(kind, { page, search, status, category }));
 
   const importPath = IMPORT_PATHS[kind];
   const statuses = SHOWN_STATUSES.filter((each) => each !== "scheduled" || kind === "notices");
   const statusOptions = statuses.map((value) => ({ value, label: t(`content.statuses.${value}`) }));
   const nothing = [search, status, category].some(Boolean) ? (
-    <NoMatches />
+    <NothingFound />
   ) : (
     <EmptyState icon={KIND_ICONS[kind]} title={t("content.list.empty")} hint={t("content.list.emptyHint")} />
   );
@@ -75,18 +75,9 @@ export function ContentListPage({ kind }: { kind: ContentKind }) {
             onChange={(value) => setFilter("status", value)}
           />
         </search>
-        <Loaded query={list}>
-          {({ rows, total }) =>
-            total === 0 ? (
-              nothing
-            ) : (
-              <>
-                <ContentTable kind={kind} records={rows} />
-                <Paging page={page} total={total} onChange={setPage} />
-              </>
-            )
-          }
-        </Loaded>
+        <PagedList query={list} empty={nothing}>
+          {({ rows }) => <ContentTable kind={kind} records={rows} />}
+        </PagedList>
       </Panel>
     </Page>
   );

@@ -26,7 +26,7 @@ export function useKindColumns<Kind extends ContentKind>(kind: Kind): Column<Con
   const period = (campaign: Campaign) => (
     <>
       <div>{format.period(campaign.startsAt, campaign.endsAt)}</div>
-      <div className="text-sm text-quiet">{t(`phases.${campaignPhase(campaign, today)}`)}</div>
+      <div className="text-sm text-quiet">{t(`stages.${campaignPhase(campaign, today)}`)}</div>
     </>
   );
 
@@ -49,7 +49,7 @@ export function useKindColumns<Kind extends ContentKind>(kind: Kind): Column<Con
       },
       {
         header: t("content.fields.estMinutes"),
-        cell: ({ item }) => `${format.number(item.estMinutes)} ${t("content.units.minutes")}`,
+        cell: ({ item }) => `${format.number(item.estMinutes)} ${t("routeFigures.minutes")}`,
         className: "text-right",
       },
       lastChanged,

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { CityMap } from "@/components/map/city-map";
 import { MapLine } from "@/components/map/map-line";
 import { cn } from "@/lib/cn";
+import { placesOf } from "@/lib/polyline";
 
 interface Props {
   lines: RouteLine[];
@@ -34,7 +35,7 @@ function LineNumber({ line: { polyline }, number, isChosen }: { line: RouteLine;
 /** Chosen lines are drawn again on top, since a file's lines often run along the same street. */
 export function LinesMap({ lines, chosen, onPick }: Props) {
   const { t } = useTranslation();
-  const points = useMemo(() => lines.flatMap(({ polyline }) => polyline.map(([lat, lng]) => ({ lat, lng }))), [lines]);
+  const points = useMemo(() => lines.flatMap(({ polyline }) => placesOf(polyline)), [lines]);
   const layers = lines.map((line, index) => ({
     id: `line-${index}`,
     line,

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useRoutePreview, type PickedFile } from "../../api/imports";
 import { Previewed } from "../refusals";
 import { LinesPanel } from "./lines-panel";
-import { RouteForm } from "./route-form";
+import { SaveRoutePanel } from "./save-route-panel";
 
 export function RoutePreview({ file, onSaved }: { file: PickedFile; onSaved: (result: RouteImportResult) => void }) {
   const [chosen, setChosen] = useState<number[]>();
@@ -14,7 +14,13 @@ export function RoutePreview({ file, onSaved }: { file: PickedFile; onSaved: (re
       {(preview) => (
         <div className="grid items-start gap-4 xl:grid-cols-[minmax(0,1fr)_24rem]">
           <LinesPanel preview={preview} chosen={chosen ?? preview.chosen} onChoose={setChosen} />
-          <RouteForm file={file} preview={preview} isStale={query.isFetching} onSaved={onSaved} />
+          <SaveRoutePanel
+            file={file}
+            preview={preview}
+            isStale={query.isFetching}
+            hasFailed={query.isError}
+            onSaved={onSaved}
+          />
         </div>
       )}
     </Previewed>

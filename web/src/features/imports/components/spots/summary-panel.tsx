@@ -1,6 +1,7 @@
 import { IMPORT_OUTCOMES, ROW_NOTES, type SpotImportReport } from "@machiayumi/contract/admin/imports";
 import { useTranslation } from "react-i18next";
 import { Callout } from "@/components/callout";
+import { ColorKey } from "@/components/color-key";
 import { CityMap } from "@/components/map/city-map";
 import { MapDots } from "@/components/map/map-dots";
 import { useOverlayColors } from "@/components/map/overlay-colors";
@@ -40,14 +41,9 @@ export function SummaryPanel({ report }: { report: SpotImportReport }) {
           <MapDots key={outcome} id={outcome} places={report.rows[outcome]} color={colors[outcome]} />
         ))}
       </CityMap>
-      <ul className="-mt-1 flex flex-wrap gap-x-5 text-sm text-quiet">
-        {IMPORT_OUTCOMES.map((outcome) => (
-          <li key={outcome} className="flex items-center gap-1.5">
-            <span className="size-3 rounded-full" style={{ backgroundColor: colors[outcome] }} />
-            {t(`groups.${outcome}`)}
-          </li>
-        ))}
-      </ul>
+      <ColorKey
+        entries={IMPORT_OUTCOMES.map((outcome) => ({ label: t(`groups.${outcome}`), color: colors[outcome] }))}
+      />
     </Panel>
   );
 }

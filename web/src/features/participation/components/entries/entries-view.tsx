@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { campaignPath } from "@/api/campaigns";
 import { Callout } from "@/components/callout";
 import { CsvButton } from "@/components/csv-button";
-import { Paging } from "@/components/paging";
+import { PagedList } from "@/components/paged-list";
 import { Panel } from "@/components/panel";
 import { SearchBox } from "@/components/search-box";
 import { Segmented } from "@/components/segmented";
-import { EmptyState, Loaded, NoMatches } from "@/components/states";
+import { EmptyState } from "@/components/states";
 import { useFormat } from "@/hooks/use-format";
 import { useListParams } from "@/hooks/use-list-params";
 import { useLanguage } from "@/lib/language";
@@ -36,7 +36,7 @@ function EntryList(participation: Participation) {
   const { t } = useTranslation();
   const format = useFormat();
   const title = textIn(useLanguage(), campaign, "title");
-  const { page, setPage, filter, setFilter } = useListParams();
+  const { page, filter, setFilter } = useListParams();
   const search = filter("search");
   const show = filter("show") === "matching" ? "matching" : "all";
   const entries = useEntries(campaign.id, { page, search, show });
@@ -66,29 +66,22 @@ function EntryList(participation: Participation) {
         </CsvButton>
       </search>
       {show === "matching" && <Callout>{t("participation.entries.matchingHint")}</Callout>}
-      <Loaded query={entries}>
-        {({ rows, total }) =>
-          total === 0 ? (
-            <NoMatches />
-          ) : (
-            <>
-              <ul aria-label={t("participation.entries.title")} aria-busy={entries.isPlaceholderData}>
-                {rows.map((entry) => (
-                  <EntryRow
-                    key={entry.id}
-                    summary={participation}
-                    entry={entry}
-                    badge={<StateBadge state={entry.standing} />}
-                  >
-                    <Matches matches={entry.matches} />
-                  </EntryRow>
-                ))}
-              </ul>
-              <Paging page={page} total={total} onChange={setPage} />
-            </>
-          )
-        }
-      </Loaded>
+      <PagedList query={entries}>
+        {({ rows }) => (
+          <ul aria-label={t("participation.entries.title")} aria-busy={entries.isPlaceholderData}>
+            {rows.map((entry) => (
+              <EntryRow
+                key={entry.id}
+                summary={participation}
+                entry={entry}
+                badge={<StateBadge state={entry.standing} />}
+              >
+                <Matches matches={entry.matches} />
+              </EntryRow>
+            ))}
+          </ul>
+        )}
+      </PagedList>
       <p className="text-sm text-quiet">{t("participation.privacy", { date: format.date(erasureDate(campaign)) })}</p>
     </>
   );

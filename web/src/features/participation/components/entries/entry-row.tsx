@@ -1,4 +1,3 @@
-import { cityDateOf } from "@machiayumi/contract";
 import type { CampaignSummary, Entry } from "@machiayumi/contract/admin/participation";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,7 +28,7 @@ export function EntryRow({ summary, entry, position, badge, children }: Props) {
       )}
       <p className="min-w-36 leading-snug">
         <b className="block font-figure tabular-nums">{entry?.receipt ?? "–"}</b>
-        {entry && <span className="text-sm text-quiet">{format.date(cityDateOf(Date.parse(entry.enteredAt)))}</span>}
+        {entry && <span className="text-sm text-quiet">{format.dateAt(entry.enteredAt)}</span>}
       </p>
       <div className="min-w-0 flex-1 basis-64 wrap-anywhere">
         {entry ? (

@@ -17,7 +17,7 @@ function decisionsFor({ isExcluded, flags }: ReviewedWalker): WalkerDecision[] {
   return flags.length > 0 ? ["dismiss", "exclude", "rename"] : ["exclude", "rename"];
 }
 
-export function DecisionButtons({ walker }: { walker: ReviewedWalker }) {
+export function WalkerActions({ walker }: { walker: ReviewedWalker }) {
   const { t } = useTranslation();
   const deciding = useDecideOn(walker.id);
 

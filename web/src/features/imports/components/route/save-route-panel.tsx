@@ -10,21 +10,24 @@ import { Choice } from "@/components/form/controls";
 import { TextField } from "@/components/form/fields";
 import { Form } from "@/components/form/form";
 import { Panel } from "@/components/panel";
+import { RouteFigures } from "@/components/route-figures";
 import { UnsavedGuard } from "@/components/unsaved-guard";
 import { useSaveRoute, type PickedFile } from "../../api/imports";
 import { Picker } from "../picker";
 import { RefusalCallout, SaveError } from "../refusals";
-import { RouteFigures } from "./route-figures";
 
 interface Props {
   file: PickedFile;
   preview: RoutePreview;
   /** The preview is still that of the lines that were chosen before. */
   isStale: boolean;
+  /** The preview of the lines that are chosen now could not be loaded. */
+  hasFailed: boolean;
   onSaved: (result: RouteImportResult) => void;
 }
 
-export function RouteForm({ file, preview: { route, chosen, obstacle, existing }, isStale, onSaved }: Props) {
+export function SaveRoutePanel({ file, preview, isStale, hasFailed, onSaved }: Props) {
+  const { route, chosen, obstacle, existing } = preview;
   const { t } = useTranslation("translation", { keyPrefix: "imports.route.form" });
   const save = useSaveRoute(file, onSaved);
   const [replacedId, setReplacedId] = useState("");
@@ -36,7 +39,12 @@ export function RouteForm({ file, preview: { route, chosen, obstacle, existing }
     resetOptions: { keepDirtyValues: true },
   });
   const { name, nameEn } = form.formState.dirtyFields;
-  const button = { variant: "primary", icon: Check, disabled: !route, busy: save.isPending || isStale } as const;
+  const button = {
+    variant: "primary",
+    icon: Check,
+    disabled: !route || hasFailed,
+    busy: save.isPending || isStale,
+  } as const;
 
   return (
     <Panel title={t("title")}>

@@ -1,21 +1,8 @@
 import { holdDraw, READY_TO_DRAW, undoDecisions } from "../support/draws.ts";
-import { expect, test, type Office } from "../support/office.ts";
-import { saveScreenshot } from "../support/preview.ts";
+import { shoot, test } from "../support/office-screenshots.ts";
+import type { Office } from "../support/office.ts";
 
-test.use({
-  viewport: ({ phoneWidth }, use) =>
-    use({ width: phoneWidth === 320 ? 320 : 1440, height: phoneWidth === 320 ? 1400 : 1000 }),
-});
 test.afterEach(({ database }) => undoDecisions(database));
-
-/** Takes the picture once `proof` is on the page. */
-async function shoot(office: Office, name: string, proof: string) {
-  await expect(office.page.getByText(proof).filter({ visible: true }).first()).toBeVisible();
-  await expect(
-    office.page.getByText(office.texts.common.loading).or(office.page.locator("[aria-busy=true]")),
-  ).toHaveCount(0);
-  await saveScreenshot(office.page, `office-${name}`);
-}
 
 const choose = ({ page }: Office, name: string) => page.getByRole("radio", { name, exact: true }).click();
 
@@ -35,9 +22,9 @@ test("the overview", async ({ office }) => {
 });
 
 test("figures and entries", async ({ office }) => {
-  const { stages, figures, entries, draw, states } = office.texts.participation;
+  const { figures, entries, draw, states } = office.texts.participation;
   await office.open("/participation");
-  await shoot(office, "participation", stages.awaitingDraw);
+  await shoot(office, "participation", office.texts.stages.awaitingDraw);
   await office.goTo("/participation/c1");
   await shoot(office, "participation-figures", figures.walkersAtTarget);
   await choose(office, draw.title);

@@ -1,38 +1,25 @@
-import { expect, test, type Office } from "../support/office.ts";
-import { saveScreenshot } from "../support/preview.ts";
+import { shoot, test } from "../support/office-screenshots.ts";
+import { expect, type Office } from "../support/office.ts";
 
 const LISTS = ["spots", "routes", "ar-assets", "milestones", "notices", "campaigns"];
-
-// The wider phone's look stands for a desk, and the narrower one's for a narrow window.
-test.use({ viewport: ({ phoneWidth }, use) => use({ width: phoneWidth === 320 ? 320 : 1440, height: 900 }) });
-
-async function shoot({ page, texts }: Office, name: string) {
-  await expect(page.getByText(texts.common.loading)).toHaveCount(0);
-  await expect(page.locator("[aria-busy=true]")).toHaveCount(0);
-  await saveScreenshot(page, `office-${name}`);
-}
 
 test("signing in", async ({ office }) => {
   await office.goTo("/");
   await office.field(office.texts.signIn.email).focus();
-  await shoot(office, "sign-in");
+  await shoot(office, "sign-in", office.texts.signIn.title);
   await office.open("/notices");
   await office.page.context().clearCookies();
   await office.page.getByRole("searchbox").fill("港");
-  await expect(office.dialog).toBeVisible();
-  await shoot(office, "session-ended");
+  await shoot(office, "session-ended", office.texts.signIn.expired);
 });
 
 test("the list and an item of each kind", async ({ office }) => {
   await office.open("/");
   for (const list of LISTS) {
     await office.goTo(`/${list}`);
-    const firstRow = office.page.getByRole("table").getByRole("link").first();
-    await expect(firstRow).toBeVisible();
-    await shoot(office, list);
-    await firstRow.click();
-    await expect(office.text(office.texts.content.texts.hint)).toBeVisible();
-    await shoot(office, `${list}-edit`);
+    await shoot(office, list, office.texts.content.list.status);
+    await office.page.getByRole("table").getByRole("link").first().click();
+    await shoot(office, `${list}-edit`, office.texts.content.texts.hint);
   }
 });
 
@@ -40,20 +27,18 @@ test("refusals and questions while editing", async ({ office }) => {
   const { content, kinds } = office.texts;
   await office.open("/campaigns/new");
   await office.press(content.editor.publish);
-  await shoot(office, "campaign-errors");
+  await shoot(office, "campaign-errors", content.editor.invalid);
   await office.press(content.spotPicker.title);
   await office.dialog.locator("[aria-pressed]").first().click();
-  await shoot(office, "spot-picker");
+  await shoot(office, "spot-picker", content.spotPicker.description);
   await office.press(content.spotPicker.done);
   await office.follow(kinds.campaigns);
-  await expect(office.dialog).toBeVisible();
-  await shoot(office, "unsaved");
+  await shoot(office, "unsaved", office.texts.unsaved.question);
   await office.press(office.texts.unsaved.discard);
 
   await office.goTo("/spots/s9/edit");
   await office.confirm(content.editor.withdraw);
-  await expect(office.text(content.problems.spot_in_use)).toBeVisible();
-  await shoot(office, "spot-in-use");
+  await shoot(office, "spot-in-use", content.problems.spot_in_use);
 });
 
 test("a conflict between two editors", async ({ office, otherTab }) => {
@@ -69,9 +54,8 @@ test("a conflict between two editors", async ({ office, otherTab }) => {
   await expect(otherTab.text(editor.saved.draft)).toBeVisible();
   await title(office).fill("春のウォーキング大会を開きます");
   await office.press(editor.saveDraft);
-  await expect(office.text(conflict.both)).toBeVisible();
   await expect(office.text(editor.saved.draft)).toBeHidden();
-  await shoot(office, "conflict");
+  await shoot(office, "conflict", conflict.both);
   await office.press(conflict.takeTheirs);
   await office.confirm(editor.delete);
   await expect(office.text(editor.deleted)).toBeVisible();
@@ -80,27 +64,23 @@ test("a conflict between two editors", async ({ office, otherTab }) => {
 test("a list with no matches, and one that cannot load", async ({ office }) => {
   const { common } = office.texts;
   await office.open("/spots?search=zzz");
-  await expect(office.text(common.noMatches)).toBeVisible();
-  await shoot(office, "no-matches");
+  await shoot(office, "no-matches", common.noMatches);
   await office.page.context().setOffline(true);
   await office.page.getByRole("searchbox").fill("港");
-  await expect(office.text(common.loadFailed)).toBeVisible();
-  await shoot(office, "offline");
+  await shoot(office, "offline", common.loadFailed);
 });
 
 test("editors, the password and the audit log", async ({ office, phoneWidth }) => {
   const { editors, audit } = office.texts;
   await office.open("/editors");
-  await shoot(office, "editors");
+  await shoot(office, "editors", editors.description);
   await office.press(editors.add);
-  await shoot(office, "editors-add");
+  await shoot(office, "editors-add", editors.addHint);
   await office.goTo("/password");
-  await expect(office.text(editors.own.description)).toBeVisible();
-  await shoot(office, "password");
+  await shoot(office, "password", editors.own.description);
   await office.goTo("/audit");
-  await expect(office.text(audit.description)).toBeVisible();
-  await shoot(office, "audit");
+  await shoot(office, "audit", audit.description);
   if (phoneWidth === 320) await office.press(office.texts.shell.menu);
   await office.page.locator("[aria-haspopup=menu]:visible").click();
-  await shoot(office, "account-menu");
+  await shoot(office, "account-menu", office.texts.shell.theme);
 });

@@ -1,7 +1,7 @@
 import type { Language } from "@machiayumi/contract";
-import type { Credentials } from "@machiayumi/contract/admin/editors";
+import { OFFICE_HEADER, type Credentials } from "@machiayumi/contract/admin/editors";
 import { TEST_EDITOR } from "@machiayumi/dev/sample-town/editors.ts";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { en } from "../../web/src/app/locales/en.ts";
 import { ja } from "../../web/src/app/locales/ja.ts";
 import { OFFICE_URL } from "./addresses.ts";
@@ -23,16 +23,21 @@ function officeIn(page: Page, url: string, language: Language) {
     await press(texts.signIn.submit);
   }
 
-  /** Signs in as the test editor, at an address below /admin. */
+  /** Opens an address below /admin as the test editor, without the sign-in page. */
   async function open(path: string) {
+    const { email, password } = TEST_EDITOR;
+    const reply = await page.request.post(`${url}/api/session`, {
+      headers: { [OFFICE_HEADER]: "1" },
+      data: { email, password },
+    });
+    await expect(reply).toBeOK();
     await goTo(path);
-    await signIn();
     await expect(page.locator("#main")).toBeVisible();
   }
 
   /** Presses a button, and then the button of the same name in its question. */
-  async function confirm(name: string) {
-    await press(name);
+  async function confirm(name: string, within: Locator | Page = page) {
+    await within.getByRole("button", { name, exact: true }).click();
     await dialog.getByRole("button", { name, exact: true }).click();
   }
 
@@ -41,7 +46,26 @@ function officeIn(page: Page, url: string, language: Language) {
     await page.getByRole("menuitem", { name }).click();
   }
 
-  return { page, texts, dialog, field, press, follow, text, goTo, signIn, open, confirm, chooseInAccountMenu };
+  function chooseFile(name: string, ...lines: string[]) {
+    const buffer = Buffer.from(lines.join("\r\n"));
+    return page.locator("input[type=file]").setInputFiles({ name, mimeType: "text/plain", buffer });
+  }
+
+  return {
+    page,
+    texts,
+    dialog,
+    field,
+    press,
+    follow,
+    text,
+    goTo,
+    signIn,
+    open,
+    confirm,
+    chooseInAccountMenu,
+    chooseFile,
+  };
 }
 
 export type Office = ReturnType<typeof officeIn>;

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { QUERY_KEYS } from "@/constants/query-keys";
 import type { Sql, Table } from "@/services/database";
 import type { StoredValue } from "@/storage/stored-values";
-import { SessionEndedError } from "@/utils/errors";
+import { logFailure, SessionEndedError } from "@/utils/errors";
 import { useSession } from "./use-session";
 
 const RETRIES = 2;
@@ -16,7 +16,11 @@ export function useStored<Data>(table: Table, key: readonly unknown[], read: (sq
   const { db } = useSession();
   return useQuery({
     queryKey: QUERY_KEYS.tableRead(table, key),
-    queryFn: () => read(db),
+    queryFn: () =>
+      read(db).catch((error: unknown) => {
+        logFailure(error);
+        throw error;
+      }),
     staleTime: Infinity,
     retry: (failures, error) => failures < RETRIES && !(error instanceof SessionEndedError),
     retryDelay: RETRY_DELAY_MS,

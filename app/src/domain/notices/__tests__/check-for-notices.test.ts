@@ -8,6 +8,7 @@ import { openSession } from "@/domain/session/open-session";
 import { listContent } from "@/storage/content";
 import { aNotice } from "@/test/examples";
 import { createTestPhone, onboard } from "@/test/test-phone";
+import { BAD_ANSWERS, onlyFor } from "@/test/troubles";
 import { UnreachableError } from "@/utils/errors";
 import { checkForNotices } from "../check-for-notices";
 
@@ -36,6 +37,15 @@ describe("announces", () => {
     phone.server.publish("notices", aNotice({ id: "n2", titleEn: "Benches", publishedAt: "2027-03-08T00:00:00.000Z" }));
 
     expect(await announcedBy(phone)).toEqual(["Benches", "Walking day"]);
+  });
+
+  test.each(BAD_ANSWERS)("at the next check a notice whose first one met %s half-way", async (_name, badAnswer) => {
+    const { phone } = await phoneInPocket();
+    phone.server.interfere(onlyFor("GET /device", badAnswer));
+    await expect(checkForNotices(phone)).rejects.toThrow(UnreachableError);
+    phone.server.interfere(null);
+
+    expect(await announcedBy(phone)).toEqual(["Walking day"]);
   });
 
   test("at the next check a notice that could not be shown", async () => {

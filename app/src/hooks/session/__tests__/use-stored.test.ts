@@ -36,6 +36,7 @@ test("the last of many writes is the one shown", async () => {
 });
 
 test("a read that fails once is tried again", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
   const { db, result } = await showCounter();
   jest.spyOn(db, "read").mockRejectedValueOnce(new Error("disk I/O error"));
 
@@ -45,6 +46,7 @@ test("a read that fails once is tried again", async () => {
 });
 
 test("a screen keeps what it shows when reading again keeps failing", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
   const { db, result, queries } = await showCounter();
   jest.spyOn(db, "read").mockRejectedValue(new Error("disk I/O error"));
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { RefreshControlProps } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { App } from "@/app";
-import { onboard, settle, type TestPhone } from "./test-phone";
+import { onboard, letWorkFinish, type TestPhone } from "./test-phone";
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
@@ -14,7 +14,7 @@ export const TAB = /^(tab|button)$/;
 export function happen(event: () => unknown = () => undefined): Promise<void> {
   return act(async () => {
     await event();
-    await settle();
+    await letWorkFinish();
   });
 }
 

@@ -38,4 +38,4 @@ export async function onboard(phone: Omit<TestPhone, "server">): Promise<Session
 }
 
 /** Lets all work that waits for neither the clock nor a held-up reply finish. */
-export const settle = () => new Promise((resolve) => setTimeout(resolve));
+export const letWorkFinish = () => new Promise((resolve) => setTimeout(resolve));

@@ -1,5 +1,5 @@
 import { openNodeSqlite } from "@/test/node-sqlite";
-import { emptyDatabase, settle } from "@/test/test-phone";
+import { emptyDatabase, letWorkFinish } from "@/test/test-phone";
 import { createDatabase } from "../database";
 import { MIGRATIONS } from "../migrations";
 import { storedValue } from "../stored-values";
@@ -10,7 +10,7 @@ const second = storedValue("second", 0);
 function failingTransaction(db) {
   const transaction = db.transaction(async (sql) => {
     await first.set(sql, 1);
-    await settle();
+    await letWorkFinish();
     throw new Error("failed");
   });
   return transaction.catch(() => undefined);

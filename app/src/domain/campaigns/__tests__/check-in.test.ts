@@ -6,7 +6,7 @@ import { listProgress } from "@/storage/campaigns";
 import { aCampaign } from "@/test/examples";
 import { refusal } from "@/test/fake-server/transport";
 import { BRIDGE, LIGHTHOUSE, losePostReplies, phoneInRally, postsFrom } from "@/test/rally";
-import { emptyDatabase, onboard, settle } from "@/test/test-phone";
+import { emptyDatabase, onboard, letWorkFinish } from "@/test/test-phone";
 import { BAD_ANSWERS, onlyFor } from "@/test/troubles";
 import { UnreachableError } from "@/utils/errors";
 import { checkIn } from "../check-in";
@@ -105,7 +105,7 @@ describe("the cached stamps", () => {
   it("survive a slow refresh that began before the check-in", async () => {
     const phone = phoneInRally();
     const session = await onboard(phone);
-    const late = (reply) => settle().then(() => reply);
+    const late = (reply) => letWorkFinish().then(() => reply);
     phone.server.interfere(({ line }, answer) => (line === "GET /device" ? late(answer()) : answer()));
 
     await Promise.all([refreshProgress(session), checkIn(session, "c1")]);

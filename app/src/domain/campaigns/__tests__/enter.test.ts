@@ -2,7 +2,7 @@ import { SECOND_MS } from "@machiayumi/contract";
 import { syncWalker } from "@/domain/sync/sync";
 import { findContent } from "@/storage/content";
 import { phoneInRally } from "@/test/rally";
-import { onboard, settle } from "@/test/test-phone";
+import { onboard, letWorkFinish } from "@/test/test-phone";
 import { BAD_ANSWERS, onlyFor } from "@/test/troubles";
 import { enterCampaign } from "../enter";
 
@@ -34,7 +34,7 @@ describe("an entry", () => {
     const phone = phoneInRally({ requiredCheckins: [] });
     phone.server.interfere(onlyFor("POST", () => new Promise(() => undefined)));
     const sending = enterCampaign(await onboard(phone), ENTRY);
-    await settle();
+    await letWorkFinish();
 
     phone.clock.advance(10 * SECOND_MS);
 

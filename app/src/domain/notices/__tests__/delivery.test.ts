@@ -1,4 +1,4 @@
-import { createTestPhone, onboard, settle } from "@/test/test-phone";
+import { createTestPhone, onboard, letWorkFinish } from "@/test/test-phone";
 import { followNotices } from "../delivery";
 
 const first = { token: "t1", platform: "android" };
@@ -10,9 +10,9 @@ async function registeredPhone() {
 
   async function visit({ allowed = true, meanwhile = () => undefined } = {}) {
     const leave = followNotices(session, { allowed });
-    await settle();
+    await letWorkFinish();
     meanwhile();
-    await settle();
+    await letWorkFinish();
     leave();
   }
   await visit();

@@ -1,5 +1,5 @@
 import { findRanking } from "@/storage/rankings";
-import { createTestPhone, onboard, settle, TODAY } from "@/test/test-phone";
+import { createTestPhone, onboard, letWorkFinish, TODAY } from "@/test/test-phone";
 import { BAD_ANSWERS } from "@/test/troubles";
 import { UnreachableError } from "@/utils/errors";
 import { fetchRanking } from "../fetch-ranking";
@@ -20,12 +20,12 @@ test("a slow, older list does not replace a newer one", async () => {
     return delay.promise.then(() => reply);
   });
   const older = fetchRanking(session, "day");
-  await settle();
+  await letWorkFinish();
   server.interfere(null);
   setLeader(5000);
 
   const newer = fetchRanking(session, "day");
-  await settle();
+  await letWorkFinish();
   delay.resolve();
   await Promise.all([older, newer]);
 

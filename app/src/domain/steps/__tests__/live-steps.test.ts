@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@machiayumi/contract";
 import { totalSteps } from "@/storage/daily-steps";
-import { createTestPhone, onboard, settle } from "@/test/test-phone";
+import { createTestPhone, onboard, letWorkFinish } from "@/test/test-phone";
 import { followSteps } from "../live-steps";
 
 async function follow() {
@@ -9,11 +9,11 @@ async function follow() {
   const reads = jest.spyOn(phone.health, "stepsBetween");
   async function pass(durationMs, { stepsPerSecond }) {
     for (let passed = 0; passed < durationMs; passed += SECOND_MS) {
-      await settle();
+      await letWorkFinish();
       if (stepsPerSecond > 0) phone.walk(stepsPerSecond, SECOND_MS);
       else phone.clock.advance(SECOND_MS);
     }
-    await settle();
+    await letWorkFinish();
   }
   return { phone, stop, reads, pass };
 }

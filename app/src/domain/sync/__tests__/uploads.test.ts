@@ -3,7 +3,7 @@ import { readRecentDays } from "@/domain/steps/read-steps";
 import { waitingDays } from "@/domain/steps/upload-steps";
 import { findDay } from "@/storage/daily-steps";
 import { refusal } from "@/test/fake-server/transport";
-import { createTestPhone, onboard, settle, TODAY } from "@/test/test-phone";
+import { createTestPhone, onboard, letWorkFinish, TODAY } from "@/test/test-phone";
 import { BAD_ANSWERS } from "@/test/troubles";
 import { keepSynced } from "../schedule";
 import { syncEverything, syncWalker } from "../sync";
@@ -99,7 +99,7 @@ describe("the schedule", () => {
     const installed = await install();
     prepare(installed.phone);
     const stop = keepSynced(installed.session);
-    await settle();
+    await letWorkFinish();
     installed.phone.walk(700);
     return { ...installed, stop };
   }
@@ -107,14 +107,14 @@ describe("the schedule", () => {
   test("uploads every hour", async () => {
     const { phone, onServer } = await startSchedule();
     phone.clock.advance(HOUR_MS);
-    await settle();
+    await letWorkFinish();
     expect(onServer().days).toEqual({ [TODAY]: 700 });
   });
 
   test("uploads when the connection returns", async () => {
     const { phone, onServer } = await startSchedule((phone) => phone.online.set(false));
     phone.online.set(true);
-    await settle();
+    await letWorkFinish();
     expect(onServer().days).toEqual({ [TODAY]: 700 });
   });
 
@@ -122,7 +122,7 @@ describe("the schedule", () => {
     const { phone, onServer } = await startSchedule((phone) => phone.server.interfere(() => refusal("unavailable")));
     phone.server.interfere(null);
     phone.clock.advance(MINUTE_MS);
-    await settle();
+    await letWorkFinish();
     expect(onServer().days).toEqual({ [TODAY]: 700 });
   });
 
@@ -130,7 +130,7 @@ describe("the schedule", () => {
     const { phone, onServer, stop } = await startSchedule();
     stop();
     phone.clock.advance(HOUR_MS);
-    await settle();
+    await letWorkFinish();
     expect(onServer().days).toEqual({});
   });
 });

@@ -1,6 +1,7 @@
 import { Accelerometer, DeviceMotion, MagnetometerUncalibrated } from "expo-sensors";
 import { Platform } from "react-native";
 import { poseOf, rollOf } from "@/domain/ar/pose";
+import { letWorkFinish } from "@/test/test-phone";
 import { phoneHeading } from "../phone-heading";
 
 jest.mock("expo-sensors", () => {
@@ -8,7 +9,6 @@ jest.mock("expo-sensors", () => {
   return { Accelerometer: sensor(), DeviceMotion: sensor(), MagnetometerUncalibrated: sensor() };
 });
 
-const settle = () => new Promise((resolve) => setTimeout(resolve));
 const report = (sensor, event) => sensor.addListener.mock.calls[0][0](event);
 
 function watchPhone({ hasCompass }) {
@@ -22,7 +22,7 @@ function watchPhone({ hasCompass }) {
 
 test("a rotation is passed on with this platform's frame", async () => {
   const { listener } = watchPhone({ hasCompass: true });
-  await settle();
+  await letWorkFinish();
   report(DeviceMotion, { rotation: { alpha: 1, beta: 2, gamma: 3, timestamp: 4 } });
   const xAxis = Platform.select({ ios: "north", android: "east" });
   expect(listener).toHaveBeenCalledWith({ alpha: 1, beta: 2, gamma: 3, xAxis });
@@ -30,14 +30,14 @@ test("a rotation is passed on with this platform's frame", async () => {
 
 test("an early event with no rotation is passed over", async () => {
   const { listener } = watchPhone({ hasCompass: true });
-  await settle();
+  await letWorkFinish();
   report(DeviceMotion, { interval: 33, orientation: 0 });
   expect(listener).not.toHaveBeenCalled();
 });
 
 test("thirty readings a second are asked for", async () => {
   watchPhone({ hasCompass: true });
-  await settle();
+  await letWorkFinish();
   expect(DeviceMotion.setUpdateInterval).toHaveBeenCalledWith(33);
 });
 
@@ -46,7 +46,7 @@ test.each([
   { held: "with its right edge down", ios: { x: 1, y: 0, z: 0 }, android: { x: -1, y: 0, z: 0 }, rollDeg: 90 },
 ])("without a compass, gravity tells that the phone is held $held", async (example) => {
   const { listener } = watchPhone({ hasCompass: false });
-  await settle();
+  await letWorkFinish();
   report(Accelerometer, example[Platform.OS]);
   const [attitude] = listener.mock.calls[0];
   expect(attitude.xAxis).toBeNull();
@@ -56,6 +56,6 @@ test.each([
 test("the sensor is released even when the watch ends before it has started", async () => {
   const { stop, remove } = watchPhone({ hasCompass: true });
   stop();
-  await settle();
+  await letWorkFinish();
   expect(remove).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,4 @@
-import { cityDateOf } from "@machiayumi/contract";
+import { addDays, cityDateOf, ENTRY_GRACE_DAYS, ENTRY_RETENTION_DAYS, startOfCityDay } from "@machiayumi/contract";
 import { erasureDate } from "@machiayumi/contract/admin/participation";
 import { selectContent } from "../content/queries.ts";
 import { type Database, inTransaction } from "../database/database.ts";
@@ -7,14 +7,19 @@ import { auditCampaign } from "./campaigns.ts";
 
 /** Erases what entrants typed, in withdrawn campaigns too. Receipts, counts and the order drawn remain. */
 export async function eraseDueEntries(database: Database, now: number): Promise<void> {
+  const today = cityDateOf(now);
+  // No entry that is really due was made this late, so an end date that is mistyped into the past erases nothing new.
+  const tooRecentFrom = new Date(startOfCityDay(addDays(today, ENTRY_GRACE_DAYS + 1 - ENTRY_RETENTION_DAYS)));
+
   const campaigns = (await selectContent(database, "campaigns").execute()).map(({ item }) => item);
-  for (const campaign of campaigns.filter((each) => erasureDate(each) <= cityDateOf(now))) {
+  for (const campaign of campaigns.filter((each) => erasureDate(each) <= today)) {
     await inTransaction(database, async (transaction) => {
       const { numUpdatedRows } = await transaction
         .updateTable("entries")
         .set({ fields: null })
         .where("campaignId", "=", campaign.id)
         .where("fields", "is not", null)
+        .where("enteredAt", "<", tooRecentFrom)
         .executeTakeFirstOrThrow();
       if (numUpdatedRows > 0) await auditCampaign(transaction, { editor: null, now }, "entries_erased", campaign);
     });

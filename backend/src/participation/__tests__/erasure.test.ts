@@ -51,6 +51,23 @@ it("leaves a later campaign's alone", async () => {
   expect(await storedEntries()).toMatchObject([{ fields: null }, { fields: DETAILS }]);
 });
 
+it("erases on time an entry from the last minute before the deadline", async () => {
+  backend.clock.set("2027-04-07T23:59");
+  await addEntrant(backend, DETAILS);
+
+  await eraseAt(NINETIETH_DAY);
+
+  expect(await storedEntries()).toMatchObject([{ fields: null }, { fields: null }]);
+});
+
+it("keeps a recent entry when the campaign's dates are mistyped into last year", async () => {
+  await addContent(backend, "campaigns", { startsAt: "2026-03-01", endsAt: "2026-03-31" });
+
+  await eraseAt("2027-03-11T00:00");
+
+  expect(await storedEntries()).toMatchObject([{ fields: DETAILS }]);
+});
+
 it("is recorded once, however often the job runs", async () => {
   await eraseAt(NINETIETH_DAY);
   await eraseAt("2027-06-29T01:00");

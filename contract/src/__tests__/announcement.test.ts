@@ -19,10 +19,10 @@ it("shortens a long text to 120 characters and an ellipsis", () => {
   expect(announcementOf({ ...notice, body: "歩".repeat(121) }, "ja").excerpt).toBe(`${"歩".repeat(120)}…`);
 });
 
-it("never cuts a character in half", () => {
+it("never cuts a character in half", async () => {
   const bodies = fc.string({ unit: fc.constantFrom("a", "歩", "𠮷"), minLength: 100, maxLength: 200, size: "max" });
 
-  fc.assert(
+  await fc.assert(
     fc.property(bodies, (body) => {
       expect(announcementOf({ ...notice, body }, "ja").excerpt.isWellFormed()).toBe(true);
     }),

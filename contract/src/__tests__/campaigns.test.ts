@@ -28,9 +28,9 @@ describe("a campaign", () => {
     expect(stampOf(march, [{ spotId: "s1", at }], "s1") !== undefined).toBe(counts);
   });
 
-  it("has its conditions met by enough steps and every required stamp, and by nothing less", () => {
+  it("has its conditions met by enough steps and every required stamp, and by nothing less", async () => {
     const spotIds = fc.subarray(["s1", "s2", "s3"]);
-    fc.assert(
+    await fc.assert(
       fc.property(fc.nat(3), spotIds, fc.nat(3), spotIds, (requiredSteps, requiredCheckins, steps, visited) => {
         const checkins = [...visited, ...visited].map((spotId) => ({ spotId, at: "2027-03-10T00:00:00.000Z" }));
 
@@ -44,8 +44,8 @@ describe("a campaign", () => {
   it.each([
     [99.9, null],
     [100.1, "too_far"],
-  ])("answers a check-in from %d m, in any direction, with %s", (metres, refusal) => {
-    fc.assert(
+  ])("answers a check-in from %d m, in any direction, with %s", async (metres, refusal) => {
+    await fc.assert(
       fc.property(fc.double({ min: 0, max: 2 * Math.PI, noNaN: true }), (angle) => {
         const position = offsetPosition(spot, { eastM: metres * Math.sin(angle), northM: metres * Math.cos(angle) });
         expect(checkinPlaceRefusal(march, spot, { ...position, accuracyM: 100 })).toBe(refusal);

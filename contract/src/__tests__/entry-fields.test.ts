@@ -68,12 +68,12 @@ describe("an entry field", () => {
   it.each([
     ["postalCode", "8360001", "836-0001"],
     ["phone", "09012345678", "09012345678"],
-  ])("gives the same %s whatever digits, hyphens and spaces are used", (field, digits, stored) => {
-    fc.assert(fc.property(messily(digits), (typed) => void expect(read(field, typed).data).toBe(stored)));
+  ])("gives the same %s whatever digits, hyphens and spaces are used", async (field, digits, stored) => {
+    await fc.assert(fc.property(messily(digits), (typed) => void expect(read(field, typed).data).toBe(stored)));
   });
 
-  it("is stored by the server exactly as the app showed it for review", () => {
-    fc.assert(
+  it("is stored by the server exactly as the app showed it for review", async () => {
+    await fc.assert(
       fc.property(anyField, anyTyping, (field, typed) => {
         const reviewed = read(field, typed).data;
         expect(reviewed && read(field, reviewed).data).toBe(reviewed);
@@ -82,8 +82,8 @@ describe("an entry field", () => {
     );
   });
 
-  it("fails only with codes that the app can put into words", () => {
-    fc.assert(
+  it("fails only with codes that the app can put into words", async () => {
+    await fc.assert(
       fc.property(anyField, anyTyping, (field, typed) => {
         expect(ENTRY_FIELD_ERRORS).toEqual(expect.arrayContaining(errorsOf(field, typed)));
       }),

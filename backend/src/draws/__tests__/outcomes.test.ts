@@ -13,8 +13,8 @@ const winningPositions = (places, prizes) =>
     .filter(isWinning)
     .map(({ position }) => position);
 
-it("gives out every prize for as long as an entry still stands", () => {
-  fc.assert(
+it("gives out every prize for as long as an entry still stands", async () => {
+  await fc.assert(
     fc.property(anyPlaces, anyPrizeCount, (places, prizes) => {
       const standing = places.filter(({ entry }) => entry?.standing === "eligible");
 
@@ -23,8 +23,8 @@ it("gives out every prize for as long as an entry still stands", () => {
   );
 });
 
-it("never takes a prize away because somebody else withdraws", () => {
-  fc.assert(
+it("never takes a prize away because somebody else withdraws", async () => {
+  await fc.assert(
     fc.property(anyPlaces, anyPrizeCount, fc.nat(), (places, prizes, pick) => {
       const leaver = (pick % places.length) + 1;
       const after = places.with(leaver - 1, { position: leaver, entry: null });

@@ -2,8 +2,8 @@ import * as fc from "fast-check";
 import { expect, it } from "vitest";
 import { shuffled } from "../shuffle.ts";
 
-it("keeps every entry exactly once", () => {
-  fc.assert(
+it("keeps every entry exactly once", async () => {
+  await fc.assert(
     fc.property(fc.uniqueArray(fc.uuid()), (ids) => {
       expect(shuffled(ids).toSorted()).toEqual(ids.toSorted());
     }),

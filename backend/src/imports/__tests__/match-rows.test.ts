@@ -39,8 +39,8 @@ function matchedKeys(earlier, later) {
 }
 
 describe("however a list is reordered, added to, renumbered, renamed and moved", () => {
-  it("each row finds its own spot, and a new row finds none", () => {
-    fc.assert(
+  it("each row finds its own spot, and a new row finds none", async () => {
+    await fc.assert(
       fc.property(copies, ({ earlier, later }) => {
         expect(matchedKeys(earlier, later)).toEqual(later.map(({ key }) => earlier[key]?.key));
       }),
@@ -48,8 +48,8 @@ describe("however a list is reordered, added to, renumbered, renamed and moved",
     );
   });
 
-  it("the list is known under a new file name, beside another list with its ids and that name", () => {
-    fc.assert(
+  it("the list is known under a new file name, beside another list with its ids and that name", async () => {
+    await fc.assert(
       fc.property(copies, ({ earlier, later }) => {
         const other = earlier.map((listing) => ({ ...listing, name: `${listing.key}号墳`, lng: 130.401 }));
         const lists = [
@@ -58,6 +58,7 @@ describe("however a list is reordered, added to, renumbered, renamed and moved",
         ];
         expect(recogniseList(lists, { ...source, fileName: "new.csv" }, traits(later)).id).toBe(2);
       }),
+      { numRuns: 1000 },
     );
   });
 });

@@ -8,10 +8,10 @@ import { refusalFrom } from "./files.ts";
 const line = (latitudes, name = "") => ({ name, points: latitudes.map((lat) => ({ lat, lng: 130.43 })) });
 
 describe("joining lines", () => {
-  it("restores a path from its pieces, in any order and direction", () => {
+  it("restores a path from its pieces, in any order and direction", async () => {
     const pieces = [0, 1, 2, 3, 4].map((step) => [33 + step * 0.009, 33 + (step + 1) * 0.009]);
     const directions = fc.array(fc.boolean(), { minLength: 5 });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.shuffledSubarray(pieces, { minLength: 5 }), directions, (shuffled, backwards) => {
         const lines = shuffled.map((piece, index) => line(backwards[index] ? piece.toReversed() : piece));
         expect(Math.round(pathLengthM(joinLines(lines, [1, 2, 3, 4, 5])))).toBe(5004);

@@ -36,9 +36,9 @@ describe("a position in two cells", () => {
     expect(readPosition(lat, lng)).toEqual({ cause });
   });
 
-  it("is put right, and marked, wherever in Japan its numbers are swapped", () => {
+  it("is put right, and marked, wherever in Japan its numbers are swapped", async () => {
     const degrees = (min, max) => fc.integer({ min: min * 1e6, max: max * 1e6 }).map((millionths) => millionths / 1e6);
-    fc.assert(
+    await fc.assert(
       fc.property(degrees(20, 46), degrees(122, 154), (lat, lng) => {
         expect(readPosition(String(lng), String(lat))).toEqual({ position: { lat, lng }, swapped: true });
       }),

@@ -44,8 +44,14 @@ function keepsIds(earlierRows: Traits[], laterRows: Traits[]): boolean | undefin
   if (earlierById.size === 0 || numbered.length === 0) return undefined;
   return numbered.every((later) => {
     const earlier = earlierById.get(later.id);
-    return !earlier || areNamedAlike(earlier, later);
+    return !earlier || earlier.place === later.place || areNamedAlike(earlier, later);
   });
+}
+
+function addsPlaces(earlierRows: Traits[], laterRows: Traits[]): boolean {
+  const names = new Set(earlierRows.map(({ name }) => name));
+  const places = new Set(earlierRows.map(({ place }) => place));
+  return laterRows.some(({ name, place }) => !names.has(name) && !places.has(place));
 }
 
 interface Overlap {
@@ -56,17 +62,21 @@ interface Overlap {
   hasSameColumns: boolean;
   /** By its row ids or, when there are none, by its file name. */
   continuesList: boolean;
+  hasNewPlaces: boolean;
 }
 
 /** Different lists, such as facilities and shelters, have many places in common, so sharing some is not enough. */
-function isCopy({ shared, listLength, fileLength, hasSameCategory, hasSameColumns, continuesList }: Overlap): boolean {
+function isCopy(overlap: Overlap): boolean {
+  const { shared, listLength, fileLength, hasSameCategory, hasSameColumns, continuesList, hasNewPlaces } = overlap;
   const longer = Math.max(listLength, fileLength);
   if (!hasSameCategory && !continuesList) return shared >= longer * NEARLY_ALL;
   if (shared > longer / 2) return true;
+  if (!hasSameCategory || !hasSameColumns) return false;
 
   const hasGrown = shared >= listLength * NEARLY_ALL;
-  const isExtractOrRevision = continuesList && shared >= Math.min(listLength, fileLength) / 2;
-  return hasSameCategory && hasSameColumns && (hasGrown || isExtractOrRevision);
+  const isExtract = continuesList && shared >= Math.min(listLength, fileLength) / 2;
+  const isHalfRevised = !hasNewPlaces && shared >= longer / 2;
+  return hasGrown || isExtract || isHalfRevised;
 }
 
 /** The earlier list that a file is a newer copy of, judged by the places that they share. */
@@ -81,6 +91,7 @@ export function recogniseList(lists: StoredList[], source: ListSource, incoming:
       hasSameCategory: list.category === source.category,
       hasSameColumns: list.headerHash === source.headerHash,
       continuesList: keepsIds(earlierRows, incoming) ?? list.fileName === source.fileName,
+      hasNewPlaces: addsPlaces(earlierRows, incoming),
     };
     if (overlap.shared === 0 || !isCopy(overlap)) return [];
     const share = overlap.shared / Math.max(overlap.listLength, overlap.fileLength);

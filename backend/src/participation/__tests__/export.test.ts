@@ -65,8 +65,8 @@ it.each(["03-1234-5678", "045-123-4567", "0944-41-2222", "050-1234-5678"])(
   },
 );
 
-it("writes any phone number as text, with all its digits", () => {
-  fc.assert(
+it("writes any phone number as text, with all its digits", async () => {
+  await fc.assert(
     fc.property(fc.stringMatching(/^0(?:[1-9]0\d{8}|[1-9]{2}\d{7})$/), (phone) => {
       const cell = answerCell("phone", phone);
 

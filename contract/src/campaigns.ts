@@ -55,7 +55,7 @@ export function stampOf(campaign: CampaignDates, checkins: Checkin[], spotId: st
 }
 
 /** What a walker has done towards a campaign. */
-export interface CampaignEffort {
+interface CampaignEffort {
   /** Within the campaign's period. */
   steps: number;
   checkins: Checkin[];

@@ -49,7 +49,7 @@ export const routeSchema = z.object({
 });
 export type Route = z.infer<typeof routeSchema>;
 
-export const arAssetSchema = z.object({
+const arAssetSchema = z.object({
   id: contentIdSchema,
   spotId: contentIdSchema,
   imageUrl: imagePath,
@@ -61,7 +61,7 @@ export const arAssetSchema = z.object({
 });
 export type ArAsset = z.infer<typeof arAssetSchema>;
 
-export const milestoneSchema = z.object({
+const milestoneSchema = z.object({
   id: contentIdSchema,
   thresholdSteps: stepTarget,
   imageUrl: imagePath,
@@ -77,7 +77,7 @@ export type Notice = z.infer<typeof noticeSchema>;
 
 const hasNoRepeats = (values: string[]) => new Set(values).size === values.length;
 
-export const campaignSchema = z
+const campaignSchema = z
   .object({
     id: contentIdSchema,
     title,

@@ -4,7 +4,7 @@ import { nicknameSchema } from "./nickname.ts";
 import { dayStepsSchema } from "./steps.ts";
 import { LANGUAGES } from "./text.ts";
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
   nickname: nicknameSchema,
   rankingOptOut: z.boolean(),
   language: z.enum(LANGUAGES),

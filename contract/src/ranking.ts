@@ -3,7 +3,7 @@ import { cityDateSchema, PERIODS } from "./calendar.ts";
 
 export const rankingQuerySchema = z.object({ period: z.enum(PERIODS) });
 
-export const rankingEntrySchema = z.object({
+const rankingEntrySchema = z.object({
   rank: z.int().positive(),
   nickname: z.string(),
   steps: z.int().positive(),

@@ -30,8 +30,9 @@ export function holdDraw(database: Database, editor: Editor, campaignId: string,
     const campaign = await getCampaign(transaction, campaignId);
     if (await findDraw(transaction, campaignId)) throw drawProblem("already_drawn", "The draw has been held.");
     if (!hasClosed(campaign, now)) throw drawProblem("entry_still_open", "Entry has not closed yet.");
-    if (cityDateOf(now) >= erasureDate(campaign))
+    if (cityDateOf(now) >= erasureDate(campaign)) {
       throw drawProblem("details_erased", "No winner could be reached now.");
+    }
 
     // The row locks hold back a walker's deletion until their place is stored.
     const candidates = await selectCandidates(transaction, campaignId).select("id").forKeyShare().execute();

@@ -16,8 +16,9 @@ export const editorRoutes: Routes = async (server, { database, clock }) => {
 
   server.put("/editors/:id/password", { schema: { params, body: passwordResetSchema } }, async (request, reply) => {
     const { editor, params, body } = request;
-    if (params.id === editor.id)
+    if (params.id === editor.id) {
       throw adminProblem("own_password", "Changing your own password needs the current one.");
+    }
     await setPassword(database, { editor, now: clock.now() }, params.id, body.password);
     return reply.status(204).send();
   });

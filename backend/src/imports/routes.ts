@@ -47,6 +47,7 @@ export const importRoutes: Routes = async (server, { settings, clock }) => {
     // Leaves the thread's event loop running between tasks, so that its connection can finish closing.
     atomics: "disabled",
   });
+  thread.on("error", (error: Error) => server.log.error({ err: error }, "The import thread failed"));
   server.addHook("onClose", () => thread.destroy());
 
   async function answer({ editor, body, query }: UploadRequest, reply: FastifyReply, order: ImportOrder) {

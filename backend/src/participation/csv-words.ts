@@ -7,7 +7,7 @@ const ja = {
   outcome: "結果",
   fields: {
     name: "氏名",
-    kana: "ふりがな",
+    kana: "フリガナ",
     postalCode: "郵便番号",
     address: "住所",
     phone: "電話番号",

@@ -44,8 +44,9 @@ export function applyChange(
     await checkImage(transaction, item);
     await checkSpots(transaction, after, now);
     if ("endsAt" in item) await checkStaysClosed(transaction, item, now);
-    if (kind === "spots" && !change.published)
+    if (kind === "spots" && !change.published) {
       await checkSpotIsFree(transaction, id, (user) => isInForce(user, now), now);
+    }
 
     const record = await toRecord(transaction, after, now);
     if (after.version !== before?.version) {

@@ -14,7 +14,7 @@ const replySchema = z.object({
   logs: z.array(z.object({ type: z.string(), token: z.string(), error: z.string() })).nullish(),
 });
 
-export interface Gateway {
+interface Gateway {
   pushUrl: string;
   bearer?: string;
   iosTopic?: string;
@@ -25,7 +25,7 @@ export interface Push extends Announcement {
   tokens: string[];
 }
 
-export interface Failure {
+interface Failure {
   token: string;
   reason: string;
 }

@@ -20,14 +20,13 @@ export const rankingRoutes: Routes = async (server, { database, clock }) => {
       // The types guarantee the reply's shape, and checking a hundred entries again would cost a tenth of the call.
       serializerCompiler: () => JSON.stringify,
     },
-    async ({ walkerId, query: { period } }, reply) => {
+    async ({ walkerId, query: { period } }) => {
       const now = clock.now();
       const { from, to } = periodRange(period, cityDateOf(now));
       // In this order, so that the caller's total is never older than the board.
       const board = await boards[period](from, now);
       const caller = await findContender(database, walkerId, period, from);
-      // Sent and not returned: a returned list stays on the heap with its promise until a full collection.
-      return reply.send({ period, from, to, ...standingsFor(board, walkerId, caller) });
+      return { period, from, to, ...standingsFor(board, walkerId, caller) };
     },
   );
 };

@@ -54,6 +54,6 @@ export function resetNickname(database: Database, walkerId: string) {
     const nickname = randomNickname();
     const barredNicknames = [...walker.barredNicknames, walker.nickname];
     await transaction.updateTable("walkers").set({ nickname, barredNicknames }).where("id", "=", walkerId).execute();
-    return { nickname, previousNickname: walker.nickname };
+    return { nickname };
   });
 }

@@ -6,7 +6,7 @@ const notificationSchema = z.looseObject({
   platform: z.literal([1, 2]),
   title: z.string(),
 });
-export type GatewayNotification = z.infer<typeof notificationSchema>;
+type GatewayNotification = z.infer<typeof notificationSchema>;
 
 const requestSchema = z.object({ notifications: z.array(notificationSchema).min(1).max(100) });
 

@@ -41,7 +41,8 @@ export async function addWalker(backend: TestBackend, { days = {}, push, ...prof
       .values({ ...push, walkerId })
       .execute();
   }
-  for (const [date, steps] of Object.entries(days))
+  for (const [date, steps] of Object.entries(days)) {
     await raiseDay(database, { walkerId, date, steps, source: "health" });
+  }
   return phone;
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { type CityDate, cityDateSchema, daysBetween } from "../calendar.ts";
 
 export const OVERVIEW_EARLIEST_DATE = "2000-01-01";
-export const OVERVIEW_MAX_DAYS = 731;
+const OVERVIEW_MAX_DAYS = 731;
 
 export const dayRangeSchema = z
   .object({ from: cityDateSchema, to: cityDateSchema })

@@ -36,8 +36,9 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   if (!workbook) throw new ImportRefused({ reason: "not_a_table" });
 
   const cellCount = Object.values(parts).reduce((total, part) => total + cellsSpanned(strFromU8(part)), 0);
-  if (cellCount > IMPORT_LIMITS.cells)
+  if (cellCount > IMPORT_LIMITS.cells) {
     throw new ImportRefused({ reason: "too_many_cells", limit: IMPORT_LIMITS.cells });
+  }
 
   const sheetTags = strFromU8(workbook).match(SHEET_TAG) ?? [];
   try {

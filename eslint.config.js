@@ -129,6 +129,18 @@ export default defineConfig(
     rules: { "no-restricted-imports": ["error", { patterns: [neverShipped, phoneAdapters, react] }] },
   },
   {
+    files: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: "Await fc.assert, or a false property cannot fail its test.",
+        },
+      ],
+    },
+  },
+  {
     files: ["app/**/__tests__/**", "app/jest.setup.js"],
     extends: [jest.configs["flat/recommended"]],
   },

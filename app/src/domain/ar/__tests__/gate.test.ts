@@ -22,9 +22,9 @@ test("with no fix, the position is still being found", () => {
   expect(gateFor(null)).toBe("locating");
 });
 
-test("the gate opens for exactly the fresh, accurate fixes within the artwork's own radius", () => {
+test("the gate opens for exactly the fresh, accurate fixes within the artwork's own radius", async () => {
   const metresUpTo = (max) => fc.integer({ min: 1, max });
-  fc.assert(
+  await fc.assert(
     fc.property(
       metresUpTo(120),
       metresUpTo(100),

@@ -27,12 +27,12 @@ test("an artwork above eye level is above the middle, and one on the ground is b
   expect(yAt(0)).toBeGreaterThan(0);
 });
 
-test("looking straight at any artwork centres it", () => {
-  fc.assert(fc.property(anchors, (anchor) => void expect(placeArtwork(anchor, anchor, FRAME)).toEqual(CENTRED)));
+test("looking straight at any artwork centres it", async () => {
+  await fc.assert(fc.property(anchors, (anchor) => void expect(placeArtwork(anchor, anchor, FRAME)).toEqual(CENTRED)));
 });
 
-test("only the difference between the two bearings matters", () => {
-  fc.assert(
+test("only the difference between the two bearings matters", async () => {
+  await fc.assert(
     fc.property(bearings, fc.integer({ min: -25, max: 25 }), (bearing, offset) => {
       const { x } = placeArtwork(poseFacing(bearing, 0), atEyeLevel(bearing + offset), FRAME);
       expect(x).toBeCloseTo(placeArtwork(poseFacing(0, 0), atEyeLevel(offset), FRAME).x);
@@ -40,8 +40,8 @@ test("only the difference between the two bearings matters", () => {
   );
 });
 
-test("the artwork stays level however the phone leans", () => {
-  fc.assert(
+test("the artwork stays level however the phone leans", async () => {
+  await fc.assert(
     fc.property(anchors, rolls, (anchor, rollDeg) => {
       expect(placeArtwork(rolled(anchor, rollDeg), anchor, FRAME).turnDeg).toBeCloseTo(-rollDeg);
     }),
@@ -63,8 +63,8 @@ test("with the phone's top edge to the right, an artwork to the right is towards
   expect(pointTo(rolled(poseFacing(0, 0), 90), atEyeLevel(90), FRAME).arrowDeg).toBeCloseTo(0);
 });
 
-test("following the arrow from any pose brings the artwork on screen", () => {
-  fc.assert(
+test("following the arrow from any pose brings the artwork on screen", async () => {
+  await fc.assert(
     fc.property(anchors, bearings, pitches, (anchor, bearing, pitch) => {
       for (let step = 0; step < 60; step++) {
         const way = pointTo(poseFacing(bearing, pitch), anchor, FRAME);

@@ -24,8 +24,8 @@ describe.each([
 ])("in the sensor frame of $os", ({ xAxis, inSensorFrame, uprightBearing }) => {
   const sensed = (aim) => poseOf(attitudeOf(aim, xAxis), city.declinationDeg);
 
-  test("a pose is the phone's back and top edge, turned about Z, X and Y", () => {
-    fc.assert(
+  test("a pose is the phone's back and top edge, turned about Z, X and Y", async () => {
+    await fc.assert(
       fc.property(fc.record({ alpha: radians, beta: radians, gamma: radians }), (angles) => {
         const { facing, top } = poseOf({ ...angles, xAxis }, 0);
         const about = (axis) => turnedAxis(axis, angles).map((value) => expect.closeTo(value, 9));
@@ -39,8 +39,8 @@ describe.each([
     expect(bearingOf(poseOf({ alpha: 0, beta: QUARTER_TURN, gamma: 0, xAxis }, 0))).toBeCloseTo(uprightBearing);
   });
 
-  test("any way of holding the phone is read back from its sensors", () => {
-    fc.assert(
+  test("any way of holding the phone is read back from its sensors", async () => {
+    await fc.assert(
       fc.property(aims, (aim) => {
         const pose = sensed(aim);
         expect(turnBetween(bearingOf(pose), aim.bearingDeg)).toBeCloseTo(0);
@@ -70,8 +70,8 @@ test("the average of 359° and 1° is north", () => {
   expect(bearingOf(blendPoses(poseFacing(359, 0), poseFacing(1, 0), 0.5))).toBeCloseTo(0);
 });
 
-test("smoothing reaches any sensed pose within a second", () => {
-  fc.assert(
+test("smoothing reaches any sensed pose within a second", async () => {
+  await fc.assert(
     fc.property(degrees(0, 360), fc.oneof(degrees(-180, 180), fc.constant(180)), (from, turn) => {
       let shown = poseFacing(from, 0);
       for (let frame = 0; frame < 60; frame++) shown = easeTowards(shown, poseFacing(from + turn, 0), 1000 / 60);

@@ -58,9 +58,9 @@ test("a batch that is delivered again adds nothing", () => {
   });
 });
 
-test("no drift within a 14 m square adds any distance", () => {
+test("no drift within a 14 m square adds any distance", async () => {
   const aDrift = fc.array(fc.record({ eastM: between(0, 14), northM: between(0, 14) }), { minLength: 30 });
-  fc.assert(
+  await fc.assert(
     fc.property(aDrift, between(200, 60_000), (offsets, everyMs) => {
       const fixes = offsets.map((offset, i) => ({
         ...offsetPosition(city.centre, offset),
@@ -73,8 +73,8 @@ test("no drift within a 14 m square adds any distance", () => {
   );
 });
 
-test("a straight walk at any pace reads its true length", () => {
-  fc.assert(
+test("a straight walk at any pace reads its true length", async () => {
+  await fc.assert(
     fc.property(between(25, 300), between(3, 15), (cmPerSecond, accuracyM) => {
       const fixes = fixesAlong([city.centre, northOfCentre(150)], { pace: cmPerSecond / 100, accuracyM });
 

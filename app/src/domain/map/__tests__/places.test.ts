@@ -9,8 +9,8 @@ const crowds = fc
   .array(fc.double({ min: 0, max: 8, noNaN: true }), { maxLength: 40 })
   .map((offsets) => offsets.map((eastM, index) => aSpot({ id: `s${index}`, ...eastOfCentre(eastM) })));
 
-test("every spot is behind exactly one marker", () => {
-  fc.assert(
+test("every spot is behind exactly one marker", async () => {
+  await fc.assert(
     fc.property(crowds, (spots) => {
       const reached = markersOf(spots).flatMap((marker) => placesAt(marker, spots));
       expect(reached.map(({ id }) => id).sort()).toEqual(spots.map(({ id }) => id).sort());
@@ -18,8 +18,8 @@ test("every spot is behind exactly one marker", () => {
   );
 });
 
-test("a marker counts the spots that it opens", () => {
-  fc.assert(
+test("a marker counts the spots that it opens", async () => {
+  await fc.assert(
     fc.property(crowds, (spots) => {
       for (const marker of markersOf(spots)) expect(placesAt(marker, spots)).toHaveLength(marker.count);
     }),

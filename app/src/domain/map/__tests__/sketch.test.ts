@@ -14,10 +14,10 @@ test("north is up, and the proportions are true", () => {
   ]);
 });
 
-test("any path stays inside the margins", () => {
+test("any path stays inside the margins", async () => {
   const metres = fc.integer({ min: -20_000, max: 20_000 });
   const stretches = fc.array(fc.array(fc.tuple(metres, metres).map(([east, north]) => at(east, north))));
-  fc.assert(
+  await fc.assert(
     fc.property(stretches, (path) => {
       const coordinates = rounded(sketchOf(path, BOX)).flat();
       expect(coordinates.filter((value) => !(value >= 10 && value <= 110))).toEqual([]);

@@ -8,16 +8,16 @@ const STREET = [city.centre, eastOfCentre(2000)];
 const spotAt = (eastM, northM = 0) => aSpot({ id: `at-${eastM}`, ...offsetPosition(city.centre, { eastM, northM }) });
 const anywhereAlong = fc.integer({ min: 0, max: 2000 });
 
-test("a spot up to 55 m beside the path is on it, however far the nearest corner is", () => {
-  fc.assert(
+test("a spot up to 55 m beside the path is on it, however far the nearest corner is", async () => {
+  await fc.assert(
     fc.property(anywhereAlong, fc.integer({ min: -55, max: 55 }), (eastM, northM) => {
       expect(spotsAlong(STREET, [spotAt(eastM, northM)])).toHaveLength(1);
     }),
   );
 });
 
-test("a spot more than 60 m away is not", () => {
-  fc.assert(
+test("a spot more than 60 m away is not", async () => {
+  await fc.assert(
     fc.property(anywhereAlong, fc.integer({ min: 61, max: 500 }), (eastM, northM) => {
       expect(spotsAlong(STREET, [spotAt(eastM, northM)])).toEqual([]);
     }),

@@ -32,8 +32,8 @@ test("lists a repeated address once", () => {
 
 const texts = fc.string({ unit: fc.constantFrom("https://", "tel:", "a", ".", "/", "(", ")", " ", "\n", "。", "𠮷") });
 
-test("loses no text", () => {
-  fc.assert(
+test("loses no text", async () => {
+  await fc.assert(
     fc.property(texts, (whole) => {
       const pieces = splitAtLinks(whole).map(({ text }) => text);
       expect(pieces.join("")).toBe(whole);

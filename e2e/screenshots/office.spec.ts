@@ -8,6 +8,7 @@ test("signing in", async ({ office }) => {
   await office.field(office.texts.signIn.email).focus();
   await shoot(office, "sign-in", office.texts.signIn.title);
   await office.open("/notices");
+  await expect(office.page.getByRole("table")).toBeVisible();
   await office.page.context().clearCookies();
   await office.page.getByRole("searchbox").fill("港");
   await shoot(office, "session-ended", office.texts.signIn.expired);

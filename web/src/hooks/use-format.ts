@@ -21,7 +21,7 @@ function formatsIn(locale: string, rangeMark: string) {
       return `${date(wallClock.slice(0, 10))} ${wallClock.slice(11)}`;
     },
     distance(metres: number) {
-      return Math.round(metres) < 1000 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(2)} km`;
+      return Math.round(metres) < 1000 ? `${Math.round(metres)}\u00a0m` : `${(metres / 1000).toFixed(2)}\u00a0km`;
     },
   };
 }

@@ -25,7 +25,7 @@ export function Select({ className, ...props }: ComponentProps<"select">) {
 /** A checkbox or a radio button, with its label. */
 export function Choice({ label, ...props }: ComponentProps<"input"> & { type: "checkbox" | "radio"; label: string }) {
   return (
-    <label className="flex min-h-control cursor-pointer items-center gap-3">
+    <label className="flex min-h-control cursor-pointer items-center gap-3 py-1">
       <input className="size-5 shrink-0" {...props} />
       {label}
     </label>

@@ -15,8 +15,8 @@ it.each([
   expect(typedNumber(typed)).toBe(number);
 });
 
-it("reads back any whole number that is written with separators", () => {
-  fc.assert(
+it("reads back any whole number that is written with separators", async () => {
+  await fc.assert(
     fc.property(fc.integer(), (number) => {
       expect(typedNumber(number.toLocaleString("ja-JP"))).toBe(number);
     }),

@@ -52,7 +52,7 @@ export const en: typeof ja = {
     title: "Entries",
     empty: "No entries",
     emptyHint: "Walkers who meet the conditions enter from the app, and then appear here.",
-    search: "Search by receipt number",
+    search: "Search by receipt",
     show: "Entries to show",
     all: "All ({{number}})",
     matching: "Matching ({{number}})",

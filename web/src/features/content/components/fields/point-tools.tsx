@@ -22,9 +22,12 @@ export function PointTools({ mapRef, drawing }: { mapRef: RefObject<MapRef | nul
   }
 
   return (
-    <div className="flex items-center rounded-lg bg-ground">
+    <div className="flex flex-wrap items-center justify-around rounded-lg bg-ground max-sm:grow">
       <IconButton icon={ChevronLeft} label={t("content.route.previousPoint")} onClick={() => step(-1)} />
-      <span role="status" className="text-center text-sm font-bold sm:px-1">
+      <span
+        role="status"
+        className="text-center text-sm font-bold max-sm:order-first max-sm:basis-full max-sm:pt-2 sm:px-1"
+      >
         {t("content.route.point", { number: selected + 1, total: polyline.length })}
       </span>
       <IconButton icon={ChevronRight} label={t("content.route.nextPoint")} onClick={() => step(1)} />

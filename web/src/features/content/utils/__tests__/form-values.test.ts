@@ -7,16 +7,16 @@ const values = fc.dictionary(
   fc.oneof(fc.string(), fc.array(fc.nat())),
 );
 
-it("finds the changes that turn any form into any other", () => {
-  fc.assert(
+it("finds the changes that turn any form into any other", async () => {
+  await fc.assert(
     fc.property(values, values, (before, after) => {
       expect({ ...before, ...changesBetween(before, after) }).toEqual({ ...after });
     }),
   );
 });
 
-it("finds no change in a copy that was saved later", () => {
-  fc.assert(
+it("finds no change in a copy that was saved later", async () => {
+  await fc.assert(
     fc.property(values, (form) => {
       expect(changesBetween(form, { ...structuredClone(form), updatedAt: "later" })).toStrictEqual({});
     }),

@@ -26,11 +26,7 @@ export function LinesPanel({ preview: { lines }, chosen, onChoose }: Props) {
       description={hasSeveral ? t("several", { total: lines.length, gap: LINE_JOIN_M }) : t("sole")}
     >
       {hasSeveral && (
-        <div
-          role="group"
-          aria-label={t("title")}
-          className="-m-1 grid max-h-56 gap-x-6 overflow-y-auto p-1 wrap-anywhere sm:grid-cols-2"
-        >
+        <div role="group" aria-label={t("title")} className="-m-1 max-h-56 overflow-y-auto p-1 wrap-anywhere">
           {lines.map(({ name, lengthM }, index) => (
             <Choice
               key={index}

@@ -9,7 +9,7 @@ export function sampleCampaigns({ today, picture }: SampleTown): Campaign[] {
       title: "近代化遺産スタンプラリー",
       titleEn: "Industrial Heritage Stamp Rally",
       description:
-        "石炭が竪坑から海へ運ばれた道のりを、歩いてたどりませんか。5か所の案内板にあるQRコードを読み取ってスタンプを集め、期間中に50,000歩あるくと応募できます。回る順番は自由です。何日かに分けて、ご自分のペースでお楽しみください。",
+        "石炭が竪坑から海へ運ばれた道のりを、歩いてたどりませんか。5か所の案内板にあるQRコードを読み取ってスタンプを集め、期間中に50,000歩を歩くと応募できます。回る順番は自由です。何日かに分けて、ご自分のペースでお楽しみください。",
       descriptionEn:
         "Follow the coal on foot from the pithead to the sea. To enter, scan the QR code on the signboard at each of five sites and walk 50,000 steps during the campaign. Visit them in any order, over as many days as you like.",
       prize: "潮凪の特産品セット（抽選で50名様）",
@@ -59,7 +59,7 @@ export function sampleCampaigns({ today, picture }: SampleTown): Campaign[] {
       title: "しおかぜ海辺ウォーク",
       titleEn: "Sea Breeze Walk",
       description:
-        "潮の香りを楽しみながら、海沿いを歩きましょう。夕凪海岸とみなと緑地でスタンプを集め、期間中に40,000歩あるくと応募できます。海辺は日かげが少ないため、帽子と飲み物をお持ちください。",
+        "潮の香りを楽しみながら、海沿いを歩きましょう。夕凪海岸とみなと緑地でスタンプを集め、期間中に40,000歩を歩くと応募できます。海辺は日かげが少ないため、帽子と飲み物をお持ちください。",
       descriptionEn:
         "Take the salt air along the waterfront. To enter, collect the stamps at the beach and the harbour green and walk 40,000 steps during the campaign. There is little shade by the sea, so bring a hat and something to drink.",
       prize: "潮凪産 焼きのりの詰め合わせ（抽選で20名様）",

@@ -31,7 +31,7 @@ const ROUTES = [
     description:
       "駅前通りと本町商店街をひとまわりする、はじめての方におすすめのコースです。段差がなく、途中にベンチや健康マイレージの協力店があります。お買い物のついでにどうぞ。",
     descriptionEn:
-      "An easy first walk around Ekimae-dori and Honmachi Shopping Street. There are no steps, and you pass benches and health mileage partner shops on the way. It fits well into a shopping trip.",
+      "An easy first walk around Ekimae-dori and Honmachi Shopping Street. There are no stairs, and you pass benches and health mileage partner shops on the way. It fits well into a shopping trip.",
     turns: "-400,-170 -80,-140 -50,120 -645,110 -720,-230 -400,-170",
   },
   {

@@ -1,7 +1,7 @@
 import axios from "axios";
 import { memory, phone } from "./phone";
 
-const baseURL = process.env.EXPO_PUBLIC_API_URL;
+const baseURL = String(process.env.EXPO_PUBLIC_API_URL);
 
 export const serverDelayMs = memory("serverDelayMs", 0);
 export const serverFails = memory("serverFails", false);

@@ -20,7 +20,7 @@ function answerWithNotices(page: Page, notices: Notice[]) {
 test("the town's notices, and one that is pushed", async ({ app }) => {
   const { t, press, shoot } = app;
   await app.loadSeasonedWalker();
-  await app.text(t("notices.unread")).evaluate((label) => label.scrollIntoView({ block: "center" }));
+  await app.text(t("notices.seeAll")).evaluate((label) => label.scrollIntoView({ block: "center" }));
   await shoot("notices-home");
   await press(t("notices.title"));
   await shoot("notices-list");

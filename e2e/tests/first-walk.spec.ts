@@ -7,6 +7,8 @@ test("a new walker's steps show on Home, reach PostgreSQL and outlive a reload",
   await app.control("Walk 1,000 steps");
   await expect(app.phone.getByLabel("Today: 1,000 steps")).toBeVisible();
 
+  // Steps are sent when the app opens.
+  await page.reload();
   const stored = database
     .selectFrom("dailySteps")
     .innerJoin("walkers", "walkers.id", "dailySteps.walkerId")

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@machiayumi/contract";
+import { HOUR_MS, MINUTE_MS } from "@machiayumi/contract";
 import { screen, waitFor } from "@testing-library/react-native";
 import { startRecording } from "@/domain/footprints/recording";
 import { happen, openApp, press, TAB } from "@/test/open-app";
@@ -79,12 +79,19 @@ describe("the switch", () => {
 });
 
 describe("while recording", () => {
-  test("the live panel follows the distance and the time", async () => {
+  test("the live panel follows the distance", async () => {
     const phone = await openFootprints(await recordingPhone());
 
     await happen(() => phone.stroll(0, 150));
 
     expect(await screen.findByText(/^1[34]\d m$/)).toBeOnTheScreen();
+  });
+
+  test("the live panel follows the time", async () => {
+    const phone = await openFootprints(await recordingPhone());
+
+    await happen(() => phone.clock.advance(2 * MINUTE_MS));
+
     expect(await screen.findByText("2 min")).toBeOnTheScreen();
   });
 

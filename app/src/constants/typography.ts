@@ -6,7 +6,7 @@ export const TEXT_STYLES = {
   title: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 28 },
   strong: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 26 },
-  label: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 21 },
   caption: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 21 },
   figureHuge: { fontFamily: FONTS.figure, fontSize: 48, lineHeight: 58 },
   figureLarge: { fontFamily: FONTS.figure, fontSize: 30, lineHeight: 38 },

@@ -27,7 +27,7 @@ test("Milestone unlock", async () => {
   await happen(() => phone.walk(150));
   await press("See the album");
 
-  expect(await screen.findByText("Reached on Mar 10")).toBeOnTheScreen();
+  expect(await screen.findByText("Reached Mar 10")).toBeOnTheScreen();
   expect(screen.getByText("Cape lighthouse")).toBeOnTheScreen();
 });
 

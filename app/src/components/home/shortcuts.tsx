@@ -28,7 +28,7 @@ function Shortcut({ icon, label, detail, screen }: ShortcutProps) {
       style={[styles.shortcut, { flexBasis: 90 * fontScale, backgroundColor: colors.panel }]}
     >
       <Icon name={icon} size={30} color="primary" />
-      <Text variant="strong" centered>
+      <Text variant="strong" centered style={styles.label}>
         {label}
       </Text>
       <Text variant="caption" color="quiet" centered>
@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 2,
     paddingVertical: 12,
+    paddingHorizontal: 2,
     borderRadius: RADIUS,
   },
+  label: { letterSpacing: -0.7 },
 });

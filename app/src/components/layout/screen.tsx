@@ -18,8 +18,7 @@ interface FrameProps {
   children?: ReactNode;
 }
 
-/** For a screen that does not scroll, such as a map. */
-export function ScreenFrame({ title, actions, footer, footerGround = "panel", children }: FrameProps) {
+function ScreenFrame({ title, actions, footer, footerGround = "panel", children }: FrameProps) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -11,7 +11,7 @@ const VIEW_BOX = "-50 -50 100 100";
 const DATE_RULE = "M-29 11H29";
 const SIDE_DOTS = "M-29 -7h0.1M29 -7h0.1";
 
-export interface StampProps {
+interface StampProps {
   emblem: IconName;
   /** The spot's place on the card, from 0. */
   place: number;

@@ -30,5 +30,5 @@ export function HistoryDay({ day: { date, steps } }: { day: DaySteps }) {
 const styles = StyleSheet.create({
   day: { paddingVertical: 13, gap: 8 },
   date: { flexGrow: 1 },
-  steps: { minWidth: 104, marginLeft: "auto", alignItems: "flex-end" },
+  steps: { minWidth: "38%", marginLeft: "auto", alignItems: "flex-end" },
 });

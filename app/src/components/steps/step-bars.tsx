@@ -45,10 +45,9 @@ export function StepBars({ days, height, look, showsWeekdays, showsCounts }: Pro
                 {formatCount(steps)}
               </Text>
             )}
-            <Svg aria-hidden width="100%" height={barHeight}>
+            <Svg aria-hidden width="66%" height={barHeight} style={styles.bar}>
               <Rect
-                x="17%"
-                width="66%"
+                width="100%"
                 height={barHeight}
                 rx={Math.min(3, barHeight / 2)}
                 fill={colors[isToday ? look.today : look.bar]}
@@ -75,6 +74,7 @@ export function StepBars({ days, height, look, showsWeekdays, showsCounts }: Pro
 const styles = StyleSheet.create({
   chart: { flexDirection: "row", alignItems: "flex-end" },
   column: { flex: 1, gap: 3 },
+  bar: { alignSelf: "center" },
   count: { fontSize: 11.5, lineHeight: 16, letterSpacing: -0.3 },
   // A label may be a little wider than its bar.
   overhang: { marginHorizontal: -8 },

@@ -119,7 +119,7 @@ export const ar = defineTexts({
     },
     safety: {
       title: "Stop walking and check your surroundings",
-      place: "Keep clear of traffic, bicycles, steps and water.",
+      place: "Keep clear of traffic, bicycles, stairs and water.",
       people: "Leave room for others, and mind who is in your photo.",
       accept: "I have stopped",
     },

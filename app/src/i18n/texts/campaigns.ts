@@ -89,7 +89,7 @@ export const campaigns = defineTexts({
       steps: "{{steps}} to go",
       stamps: "{{stamps}} to go",
       both: "{{steps}} and {{stamps}} to go",
-      enter: "You qualify! Enter by {{date}}",
+      enter: "You qualify!\nEnter by {{date}}",
       entered: "You have entered",
       wait: "Starts on {{date}}",
       missed: "The conditions were not met in time",

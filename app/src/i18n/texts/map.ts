@@ -38,10 +38,10 @@ export const map = defineTexts({
       clear: "すべて消す",
     },
     add: {
-      prompt: "登録する場所をタップしてください",
+      prompt: "登録する場所をタップ",
       shortcut: "マップの長押しでも、いつでも登録できます。",
       here: "現在地を登録する",
-      tip: "マップを長押しすると、お気に入りの場所を登録できます。",
+      tip: "マップの長押しで、好きな場所を登録できます。",
     },
     custom: {
       addTitle: "マイスポットの登録",
@@ -60,7 +60,7 @@ export const map = defineTexts({
       delete: "削除する",
       deleteTitle: "「{{name}}」を削除しますか？",
       deleteMessage: "削除すると、元に戻せません。",
-      limitTitle: "マイスポットは{{max}}件までです",
+      limitTitle: "登録は{{max}}件までです",
       limitMessage: "新しく登録するには、使わなくなったマイスポットを削除してください。",
     },
     list: {

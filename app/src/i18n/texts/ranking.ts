@@ -16,7 +16,7 @@ export const ranking = defineTexts({
     unranked: "歩くと、あなたの順位がここに表示されます",
     notListed: "あなたの順位は、この一覧にはありません",
     optedOut: "ランキングに参加していません",
-    cachedAt: "{{time}} 時点の順位です。",
+    cachedAt: "{{time}} 時点の順位",
     earlier: "これは{{dates}}のランキングです。",
     failed: "最新の順位を表示できません",
     offlineHint: "ランキングを見るには通信が必要です。歩数はスマートフォンに記録され、あとで送信されます。",
@@ -24,7 +24,7 @@ export const ranking = defineTexts({
     emptyHint: "参加者の歩数が届くと、ここに表示されます。",
     participation: "参加の設定",
     optOut: "ランキングに参加しない",
-    optOutHint: "ニックネームと歩数が、ほかの方に表示されなくなります。",
+    optOutHint: "ニックネームと歩数が、ほかの方に表示されません。",
     pending: "送信待ちです。通信できるようになると、市に届きます。",
   },
   en: {

@@ -21,7 +21,7 @@ export const settings = defineTexts({
     version: "バージョン",
     deletion: {
       action: "データを削除する",
-      title: "すべてのデータを削除しますか？",
+      title: "すべてのデータを\n削除しますか？",
       phone: "このスマートフォンから：歩数、アルバム、あしあと、マイスポット",
       server: "市のサーバーから：ニックネーム、歩数、順位、スタンプ",
       entries: "キャンペーンの応募も取り消され、抽選の対象から外れます。",

@@ -11,7 +11,7 @@ import { getRecord, isAhead, toRecord } from "./records.ts";
 import { checkImage, checkSpotIsFree, checkSpots, isInForce } from "./references.ts";
 
 /** Sets the fields that are the server's to decide. */
-function settle({ item, published }: ContentChange, before: StoredContent | undefined, now: number) {
+function withServerFields({ item, published }: ContentChange, before: StoredContent | undefined, now: number) {
   if ("polyline" in item) return { ...item, ...measureRoute(item.polyline) };
   if (!("publishedAt" in item) || !published || isAhead(item, now)) return item;
 
@@ -36,7 +36,7 @@ export function applyChange(
 
   return withContentLock(database, async (transaction) => {
     const before = await findContent(transaction, kind, id);
-    const item = settle(change, before, now);
+    const item = withServerFields(change, before, now);
     const status = change.published ? "published" : "draft";
     const after = await saveContent(transaction, kind, { item, status, expectedVersion: change.version }, now);
 

@@ -60,12 +60,14 @@ it("erases on time an entry from the last minute before the deadline", async () 
   expect(await storedEntries()).toMatchObject([{ fields: null }, { fields: null }]);
 });
 
-it("keeps a recent entry when the campaign's dates are mistyped into last year", async () => {
+it("keeps every entry of a long campaign whose dates are mistyped into last year", async () => {
+  backend.clock.set("2027-09-01T12:00");
+  await addEntrant(backend, DETAILS);
   await addContent(backend, "campaigns", { startsAt: "2026-03-01", endsAt: "2026-03-31" });
 
-  await eraseAt("2027-03-11T00:00");
+  await eraseAt("2027-09-02T00:00");
 
-  expect(await storedEntries()).toMatchObject([{ fields: DETAILS }]);
+  expect(await storedEntries()).toMatchObject([{ fields: DETAILS }, { fields: DETAILS }]);
 });
 
 it("is recorded once, however often the job runs", async () => {

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "@/utils/signal";
 
-export interface StepReader {
+interface StepReader {
   /** The earliest instant that the source still knows about. */
   reachesBackTo: (now: number) => Promise<number>;
   /** Steps walked from `from` up to `to`, within one city day. Rejects when the source cannot be read just now. */
@@ -13,7 +13,7 @@ export interface HealthSteps extends StepReader {
   openSettings: () => Promise<void>;
 }
 
-export interface StepRecorder {
+interface StepRecorder {
   /** Keeps running, under this notification, after the app is closed and after the phone restarts. */
   start: (notification: { title: string; text: string }) => Promise<void>;
   stop: () => Promise<void>;

@@ -37,6 +37,26 @@ test("an editor sees which rows are skipped, imports the rest and finds them amo
   await expect(tableRow(office, park)).toContainText("Draft");
 });
 
+test("an editor publishes the drafts of an imported list together, and withdraws them again", async ({ office }) => {
+  const rows = [`${uniqueName("桜堤")},33.054,130.464`, `${uniqueName("藤棚")},33.055,130.465`];
+  await office.open("/imports/spots");
+  await previewList(office, "名称,緯度,経度", ...rows);
+  await importAsDrafts(office, "Import spots (2)");
+  await office.follow("See the spots");
+  const latestList = { index: 1 };
+  await office.page.getByRole("combobox", { name: "Imported list" }).selectOption(latestList);
+  await expect(office.page.locator("tbody tr")).toHaveCount(2);
+
+  await office.press("Publish all matching");
+  await expect(office.dialog).toContainText("Spots to publish: 2");
+  await office.press("Publish");
+  await expect(tableRow(office, "Published")).toHaveCount(2);
+
+  await office.press("Withdraw all matching");
+  await office.press("Withdraw");
+  await expect(tableRow(office, "Withdrawn")).toHaveCount(2);
+});
+
 test("an editor chooses a column that was not recognised", async ({ office }) => {
   await office.open("/imports/spots");
   await previewList(office, "愛称,緯度,経度", "たこ公園,33.052,130.462");

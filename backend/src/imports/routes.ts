@@ -12,6 +12,7 @@ import { z } from "zod";
 import { acceptFileBodies } from "../admin/file-bodies.ts";
 import { ProblemError } from "../http/problem.ts";
 import type { Routes } from "../parts.ts";
+import { summariseLists } from "./spots/list-store.ts";
 import type { ImportAnswer, ImportOrder, ImportTask } from "./worker.ts";
 
 type UploadRequest = Pick<FastifyRequest, "editor"> & { body: Buffer; query: { fileName: string } };
@@ -34,7 +35,7 @@ function upload<Options>(options: z.ZodType<Options>) {
   };
 }
 
-export const importRoutes: Routes = async (server, { settings, clock }) => {
+export const importRoutes: Routes = async (server, { database, settings, clock }) => {
   acceptFileBodies(server);
 
   // A large file takes seconds, for which every walker's call would wait on the main thread.
@@ -57,6 +58,8 @@ export const importRoutes: Routes = async (server, { settings, clock }) => {
     if ("problem" in result) throw new ProblemError(result.problem);
     return reply.type("application/json").send(result.json);
   }
+
+  server.get("/imports/lists", () => summariseLists(database));
 
   server.post("/imports/spots/preview", upload(spotImportOptionsSchema), (request, reply) =>
     answer(request, reply, { action: "previewSpots", options: request.query.options }),

@@ -1,5 +1,5 @@
 import type { ContentItems, ContentKind } from "@machiayumi/contract";
-import type { ContentQuery, ContentRecord } from "@machiayumi/contract/admin/content";
+import type { ContentFilters, ContentQuery, ContentRecord } from "@machiayumi/contract/admin/content";
 import type { Paged } from "@machiayumi/contract/admin/paging";
 import { type Expression, sql } from "kysely";
 import { holdsEveryWord, pageOf } from "../admin/paging.ts";
@@ -36,17 +36,26 @@ function outlined(item: ContentItems[ContentKind]): ContentItems[ContentKind] {
   return { ...item, polyline: item.polyline.filter((_, index) => index % stride === 0 || index === last) };
 }
 
-export async function listRecords(
-  database: Database,
-  kind: ContentKind,
-  { page, search, status, category }: ContentQuery,
-  now: number,
-): Promise<Paged<ContentRecord>> {
-  let query = selectContent(database, kind).orderBy(ORDER[kind]).orderBy("id");
+export function selectMatching(database: Database, kind: ContentKind, filters: ContentFilters, now: number) {
+  const { search, status, category, list } = filters;
+  let query = selectContent(database, kind);
   if (search) query = query.where(matches(kind, search));
   if (status) query = query.where(shownStatus(now), "=", status);
   if (category) query = query.where(sql`item ->> 'category'`, "=", category);
+  if (list) {
+    const listedIds = database.selectFrom("importListings").select("spotId").where("listId", "=", list);
+    query = query.where("id", "in", listedIds);
+  }
+  return query;
+}
 
+export async function listRecords(
+  database: Database,
+  kind: ContentKind,
+  { page, ...filters }: ContentQuery,
+  now: number,
+): Promise<Paged<ContentRecord>> {
+  const query = selectMatching(database, kind, filters, now).orderBy(ORDER[kind]).orderBy("id");
   const { rows, total } = await pageOf(query, page);
   const records = rows.map((stored) => toRecord(database, { ...stored, item: outlined(stored.item) }, now));
   return { rows: await Promise.all(records), total };

@@ -1,5 +1,5 @@
 import { campaignPhase, cityDateOf, type ContentItems, type ContentKind } from "@machiayumi/contract";
-import { imageOf, spotIdsOf } from "@machiayumi/contract/admin/content";
+import { imageOf, type ItemName, spotIdsOf } from "@machiayumi/contract/admin/content";
 import { sql } from "kysely";
 import { findManyContent, selectContent, type StoredContent } from "../content/queries.ts";
 import type { Database } from "../database/database.ts";
@@ -37,6 +37,25 @@ export async function checkSpots(database: Database, candidate: Candidate, now: 
   }
 }
 
+/** The campaigns and AR assets that `counts` and that name any of the spots, each with all the spots that it names. */
+export async function findSpotUsers(
+  database: Database,
+  spotIds: string[],
+  counts: (user: Candidate) => boolean,
+  now: number,
+): Promise<{ name: ItemName; spotIds: string[] }[]> {
+  const namesSpot = sql<boolean>`(item ->> 'spotId' = any(${spotIds}) or item -> 'requiredCheckins' ?| ${spotIds})`;
+  const found = [];
+  for (const kind of ["campaigns", "arAssets"] as const) {
+    const users = await selectContent(database, kind).where(namesSpot).execute();
+    for (const user of users.filter(counts)) {
+      const { item, title } = await toRecord(database, user, now);
+      found.push({ name: { kind, id: item.id, title }, spotIds: spotIdsOf(item) });
+    }
+  }
+  return found;
+}
+
 /** Refuses when a campaign or an AR asset that `counts` names the spot. */
 export async function checkSpotIsFree(
   database: Database,
@@ -44,14 +63,7 @@ export async function checkSpotIsFree(
   counts: (user: Candidate) => boolean,
   now: number,
 ): Promise<void> {
-  const namesSpot = sql<boolean>`(item ->> 'spotId' = ${spotId} or item -> 'requiredCheckins' ? ${spotId})`;
-  const causes = [];
-  for (const kind of ["campaigns", "arAssets"] as const) {
-    const users = await selectContent(database, kind).where(namesSpot).execute();
-    for (const user of users.filter(counts)) {
-      const { title } = await toRecord(database, user, now);
-      causes.push({ path: `${kind}.${user.item.id}`, message: title });
-    }
-  }
+  const users = await findSpotUsers(database, [spotId], counts, now);
+  const causes = users.map(({ name }) => ({ path: `${name.kind}.${name.id}`, message: name.title }));
   if (causes.length > 0) throw adminProblem("spot_in_use", "A campaign or an AR asset needs this spot.", causes);
 }

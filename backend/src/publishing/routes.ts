@@ -1,7 +1,9 @@
 import { CONTENT_KINDS, contentIdSchema, contentSchemas } from "@machiayumi/contract";
+import { bulkChangeSchema, bulkRequestSchema } from "@machiayumi/contract/admin/bulk";
 import { contentQuerySchema } from "@machiayumi/contract/admin/content";
 import { z } from "zod";
 import type { Routes } from "../parts.ts";
+import { applyBulkChange, previewBulkChange } from "./bulk.ts";
 import { applyChange, discardDraft } from "./changes.ts";
 import { listRecords } from "./list.ts";
 import { getRecord } from "./records.ts";
@@ -34,4 +36,12 @@ export const publishingRoutes: Routes = async (server, { database, clock }) => {
       return reply.status(204).send();
     });
   }
+
+  server.get("/bulk/spots", { schema: { querystring: bulkRequestSchema } }, ({ query }) =>
+    previewBulkChange(database, query, clock.now()),
+  );
+
+  server.post("/bulk/spots", { schema: { body: bulkChangeSchema } }, ({ editor, body }) =>
+    applyBulkChange(database, { editor, now: clock.now() }, body),
+  );
 };

@@ -10,6 +10,8 @@ export const AUDIT_ACTIONS = [
   "content_deleted",
   "image_uploaded",
   "spots_imported",
+  "spots_published",
+  "spots_withdrawn",
   "route_imported",
   "entry_set_aside",
   "entry_restored",

@@ -15,8 +15,20 @@ export type ShownStatus = (typeof SHOWN_STATUSES)[number];
 export const contentQuerySchema = searchQuerySchema.extend({
   status: z.enum(SHOWN_STATUSES).optional(),
   category: z.enum(SPOT_CATEGORIES).optional(),
+  /** The imported list that a spot came from. */
+  list: z.coerce.number().int().positive().optional(),
 });
 export type ContentQuery = z.infer<typeof contentQuerySchema>;
+
+export const contentFiltersSchema = contentQuerySchema.omit({ page: true });
+export type ContentFilters = z.infer<typeof contentFiltersSchema>;
+
+/** Enough of an item to name it and link to it. */
+export interface ItemName {
+  kind: ContentKind;
+  id: string;
+  title: string;
+}
 
 /** An item as editors see it. In a list, a route's line is thinned to an outline. */
 export interface ContentRecord<Kind extends ContentKind = ContentKind> {

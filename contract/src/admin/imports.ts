@@ -138,11 +138,18 @@ export interface TableLayout {
   columns: ColumnMapping;
 }
 
+export interface ImportedList {
+  id: number;
+  fileName: string;
+  spotCount: number;
+  importedAt: string;
+}
+
 export interface SpotImportReport {
   layout: TableLayout;
   /** What must be put right before the file can be saved. */
   obstacle?: Refusal;
-  lists: { id: number; fileName: string; spotCount: number; importedAt: string }[];
+  lists: ImportedList[];
   /** The list that the file updates, unless it is a new one. */
   listId?: number;
   rows: Record<ImportOutcome, ImportedRow[]>;

@@ -7,6 +7,7 @@ export const ADMIN_PROBLEM_STATUS = {
   email_taken: 409,
   last_editor: 409,
   edit_conflict: 409,
+  spots_changed: 409,
   spot_in_use: 409,
   spot_not_published: 409,
   not_a_draft: 409,

@@ -7,7 +7,7 @@ import type { Database } from "../../database/database.ts";
 import { ImportRefused } from "../refusal.ts";
 import { excerpt } from "../wording.ts";
 import { traitsOf, type Traits } from "./likeness.ts";
-import { loadLists, saveList, type ListEntry, type ListSource, type StoredList } from "./list-store.ts";
+import { loadLists, saveList, summariseLists, type ListEntry, type ListSource, type StoredList } from "./list-store.ts";
 import { matchRows } from "./match-rows.ts";
 import { planRows, type KnownSpot } from "./plan-rows.ts";
 import type { SpotList } from "./read-spot-list.ts";
@@ -60,12 +60,7 @@ async function planImport(database: Database, file: SpotList, options: SpotImpor
     skipped,
     absent: obstacle ? [] : absentSpots(unmatched, skipped),
     listId: list?.id,
-    lists: lists.map((each) => ({
-      id: each.id,
-      fileName: each.fileName,
-      spotCount: each.entries.length,
-      importedAt: each.importedAt.toISOString(),
-    })),
+    lists: await summariseLists(database),
   };
   return { report, writes, list: { ...source, id: list?.id, importedAt: new Date(now), entries } };
 }

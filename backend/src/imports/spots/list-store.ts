@@ -1,4 +1,5 @@
 import type { SpotCategory } from "@machiayumi/contract";
+import type { ImportedList } from "@machiayumi/contract/admin/imports";
 import { sql } from "kysely";
 import type { Database } from "../../database/database.ts";
 import type { Listing } from "./read-spot-list.ts";
@@ -39,6 +40,19 @@ export async function loadLists(database: Database): Promise<StoredList[]> {
   return lists
     .map((list) => ({ ...list, entries: entriesByList.get(list.id) ?? [] }))
     .filter((list) => list.entries.length > 0);
+}
+
+/** The same lists as editors choose among them, without their entries. */
+export async function summariseLists(database: Database): Promise<ImportedList[]> {
+  const lists = await database
+    .selectFrom("importLists")
+    .innerJoin("importListings", "listId", "id")
+    .select(({ fn }) => ["id", "fileName", "importedAt", fn.countAll<number>().as("spotCount")])
+    .groupBy("id")
+    .orderBy("importedAt", "desc")
+    .orderBy("id", "desc")
+    .execute();
+  return lists.map((list) => ({ ...list, importedAt: list.importedAt.toISOString() }));
 }
 
 /** Creates the list when it has no id. Entries that are not given stay as they are. */

@@ -18,6 +18,8 @@ export const en: typeof ja = {
     content_deleted: "Deleted a draft",
     image_uploaded: "Uploaded a picture",
     spots_imported: "Imported spots",
+    spots_published: "Published spots together",
+    spots_withdrawn: "Withdrew spots together",
     route_imported: "Imported a route",
     entry_set_aside: "Left an entry out",
     entry_restored: "Put an entry back",

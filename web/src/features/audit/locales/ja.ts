@@ -16,6 +16,8 @@ export const ja = {
     content_deleted: "下書きを削除",
     image_uploaded: "画像を登録",
     spots_imported: "スポットを取り込み",
+    spots_published: "スポットをまとめて公開",
+    spots_withdrawn: "スポットの公開をまとめて停止",
     route_imported: "コースを取り込み",
     entry_set_aside: "応募を抽選対象外に変更",
     entry_restored: "応募を抽選対象に復帰",

@@ -40,6 +40,9 @@ export const en: typeof ja = {
     status: "Status",
     all: "All",
     allCategories: "All categories",
+    importedList: "Imported list",
+    anySource: "Imported or not",
+    source: "{{fileName}} ({{total, number}}, {{date}})",
     period: "Period",
     conditions: "Conditions",
     noConditions: "Open to all",
@@ -47,6 +50,26 @@ export const en: typeof ja = {
     stamps: "Stamps: {{stamps}}",
     empty: "Nothing here yet",
     emptyHint: "Add the first one. Walkers see nothing until you publish it.",
+  },
+  bulk: {
+    publish: {
+      open: "Publish all matching",
+      title: "Publish all matching spots?",
+      effect: "Every draft or withdrawn spot that matches the filters, on all pages, will appear on the app's map.",
+      total: "Spots to publish: {{total, number}}",
+      none: "There are no spots to publish. Check the filters.",
+      done: "Spots published: {{total, number}}",
+    },
+    withdraw: {
+      open: "Withdraw all matching",
+      title: "Withdraw all matching spots?",
+      effect:
+        "Published spots that match the filters, on all pages, will leave the app. You can publish them again later.",
+      total: "Spots to withdraw: {{total, number}}",
+      none: "There are no spots to withdraw. Check the filters.",
+      done: "Spots withdrawn: {{total, number}}",
+    },
+    kept: "Spots that stay published, because a campaign or an AR picture needs them: {{total, number}}",
   },
   fields: {
     name: "Name",
@@ -184,6 +207,8 @@ export const en: typeof ja = {
   },
   problems: {
     edit_conflict: "This was not saved, because another editor changed it first.",
+    spots_changed:
+      "Nothing was done, because the matching spots changed in the meantime. Check the count and try again.",
     spot_in_use: "This spot is used by the following. Take it out of them first.",
     spot_not_published: "These spots are not published. Publish them first, or save this as a draft.",
     not_a_draft: "What has been published cannot be deleted. Withdraw it instead.",

@@ -38,6 +38,9 @@ export const ja = {
     status: "状態",
     all: "すべて",
     allCategories: "すべての分類",
+    importedList: "取り込み元の一覧",
+    anySource: "取り込み元を指定しない",
+    source: "{{fileName}}（{{total, number}}件、{{date}}）",
     period: "期間",
     conditions: "応募条件",
     noConditions: "どなたでも",
@@ -45,6 +48,26 @@ export const ja = {
     stamps: "スタンプ{{stamps}}か所",
     empty: "まだ登録がありません",
     emptyHint: "最初の1件を登録しましょう。公開するまでアプリには表示されません。",
+  },
+  bulk: {
+    publish: {
+      open: "まとめて公開",
+      title: "まとめて公開しますか？",
+      effect: "絞り込み条件に合う下書きと公開停止のスポットが、ほかのページの分も含めてアプリのマップに表示されます。",
+      total: "公開するスポット：{{total, number}}件",
+      none: "公開できるスポットがありません。絞り込み条件をお確かめください。",
+      done: "{{total, number}}件のスポットを公開しました",
+    },
+    withdraw: {
+      open: "まとめて公開を停止",
+      title: "まとめて公開を停止しますか？",
+      effect:
+        "絞り込み条件に合う公開中のスポットが、ほかのページの分も含めてアプリに表示されなくなります。あとから再び公開できます。",
+      total: "公開を停止するスポット：{{total, number}}件",
+      none: "公開を停止できるスポットがありません。絞り込み条件をお確かめください。",
+      done: "{{total, number}}件のスポットの公開を停止しました",
+    },
+    kept: "次の{{total, number}}件は、キャンペーンやAR画像で使われているため、公開中のまま残ります。",
   },
   fields: {
     name: "名称",
@@ -182,6 +205,8 @@ export const ja = {
   },
   problems: {
     edit_conflict: "ほかの編集者が先に変更したため、保存されていません。",
+    spots_changed:
+      "確認中に対象のスポットが変更されたため、実行していません。件数をお確かめのうえ、もう一度お試しください。",
     spot_in_use: "このスポットは次のコンテンツで使われています。先にそちらから外してください。",
     spot_not_published: "次のスポットが公開されていません。先に公開するか、下書きとして保存してください。",
     not_a_draft: "一度公開したものは削除できません。公開を停止してください。",

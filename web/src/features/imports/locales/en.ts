@@ -14,7 +14,7 @@ export const en: typeof ja = {
     description: "Add and update spots from a table that the city already has, such as its list of facilities.",
     category: "Category of these spots",
     chooseCategory: "Choose a category to see what will be imported.",
-    publish: "Publish new spots now (otherwise they are drafts, to publish one by one)",
+    publish: "Publish new spots now (otherwise they are drafts, to publish together later)",
     save: "Import spots ({{total, number}})",
     done: "The import is complete",
     toList: "See the spots",

@@ -1,38 +1,26 @@
 import { CONTENT_KINDS } from "@machiayumi/contract";
-import { ExternalLink } from "lucide-react";
-import { useTranslation } from "react-i18next";
-import { Link } from "react-router";
+import type { ItemName } from "@machiayumi/contract/admin/content";
 import { problemMessage, serverProblem } from "@/api/problems";
 import { Callout } from "@/components/callout";
-import { paths } from "@/config/paths";
+import { ItemLink } from "../item-link";
 
 /** The server names an item that stands in the way as "<kind>.<id>". */
-function obstaclesOf(error: Error) {
+function obstaclesOf(error: Error): ItemName[] {
   return (serverProblem(error)?.errors ?? []).flatMap(({ path, message }) => {
     const [prefix, id] = path.split(".");
     const kind = CONTENT_KINDS.find((each) => each === prefix);
-    return kind && id ? [{ kind, to: paths.editContent(kind, id), title: message }] : [];
+    return kind && id ? [{ kind, id, title: message }] : [];
   });
 }
 
-/** Why a change failed. Its links open in another tab, which leaves the form as it is. */
+/** Why a change failed, with links to whatever is in the way. */
 export function Refusal({ error }: { error: Error }) {
-  const { t } = useTranslation();
-
   return (
     <Callout tone="danger">
       {problemMessage(error)}
       <div className="flex max-h-28 flex-wrap gap-x-5 overflow-y-auto">
-        {obstaclesOf(error).map(({ kind, to, title }) => (
-          <Link
-            key={to}
-            to={to}
-            target="_blank"
-            className="flex items-center gap-1 py-1 font-bold underline -outline-offset-2"
-          >
-            {t(`kinds.${kind}`)}: {title}
-            <ExternalLink className="size-4" />
-          </Link>
+        {obstaclesOf(error).map((obstacle) => (
+          <ItemLink key={obstacle.kind + obstacle.id} {...obstacle} />
         ))}
       </div>
     </Callout>

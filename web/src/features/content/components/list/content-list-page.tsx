@@ -1,5 +1,5 @@
 import { SPOT_CATEGORIES, type ContentKind } from "@machiayumi/contract";
-import { SHOWN_STATUSES } from "@machiayumi/contract/admin/content";
+import { contentFiltersSchema, SHOWN_STATUSES } from "@machiayumi/contract/admin/content";
 import { useQuery } from "@tanstack/react-query";
 import { FileUp, Plus } from "lucide-react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +16,9 @@ import { KIND_ICONS } from "@/config/icons";
 import { paths } from "@/config/paths";
 import { useListParams } from "@/hooks/use-list-params";
 import { CategoryOptions } from "../category-options";
+import { BulkActions } from "./bulk-actions";
 import { ContentTable } from "./content-table";
+import { ImportedListFilter } from "./imported-list-filter";
 
 const IMPORT_PATHS: Partial<Record<ContentKind, string>> = { spots: paths.importSpots, routes: paths.importRoute };
 
@@ -26,12 +28,14 @@ export function ContentListPage({ kind }: { kind: ContentKind }) {
   const search = filter("search");
   const status = choice("status", SHOWN_STATUSES);
   const category = choice("category", SPOT_CATEGORIES);
-  const list = useQuery(contentListQuery(kind, { page, search, status, category }));
+  const list = contentFiltersSchema.shape.list.safeParse(filter("list")).data;
+  const filters = { search, status, category, list };
+  const records = useQuery(contentListQuery(kind, { page, ...filters }));
 
   const importPath = IMPORT_PATHS[kind];
   const statuses = SHOWN_STATUSES.filter((each) => each !== "scheduled" || kind === "notices");
   const statusOptions = statuses.map((value) => ({ value, label: t(`content.statuses.${value}`) }));
-  const nothing = [search, status, category].some(Boolean) ? (
+  const nothing = Object.values(filters).some(Boolean) ? (
     <NothingFound />
   ) : (
     <EmptyState icon={KIND_ICONS[kind]} title={t("content.list.empty")} hint={t("content.list.emptyHint")} />
@@ -68,14 +72,16 @@ export function ContentListPage({ kind }: { kind: ContentKind }) {
               <CategoryOptions />
             </Select>
           )}
+          {kind === "spots" && <ImportedListFilter value={list} onChange={(value) => setFilter("list", value)} />}
           <Segmented
             label={t("content.list.status")}
             options={[{ value: "", label: t("content.list.all") }, ...statusOptions]}
             value={status ?? ""}
             onChange={(value) => setFilter("status", value)}
           />
+          {kind === "spots" && <BulkActions filters={filters} />}
         </search>
-        <PagedList query={list} empty={nothing}>
+        <PagedList query={records} empty={nothing}>
           {({ rows }) => <ContentTable kind={kind} records={rows} />}
         </PagedList>
       </Panel>

@@ -15,7 +15,11 @@ function createQueryClient(): QueryClient {
   // Queries read SQLite, so they never wait for a connection. The sync has its own retries.
   const always = { networkMode: "always", retry: false } as const;
   return new QueryClient({
-    defaultOptions: { queries: { ...always, gcTime: Infinity }, mutations: { ...always, gcTime: 0 } },
+    defaultOptions: {
+      queries: { ...always, gcTime: Infinity },
+      // Short, since one holds an entrant's details. Not 0, at which a running one is polled without a pause.
+      mutations: { ...always, gcTime: 200 },
+    },
   });
 }
 

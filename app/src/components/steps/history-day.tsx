@@ -14,11 +14,11 @@ export function HistoryDay({ day: { date, steps } }: { day: DaySteps }) {
   return (
     <View style={styles.day}>
       <Row accessible spread>
-        <Text style={styles.date}>{dates.day(date)}</Text>
-        <Text variant="caption" color="quiet">{`${estimatedKm(steps)} km`}</Text>
-        <View style={styles.steps}>
-          <StepFigure steps={steps} />
+        <View>
+          <Text>{dates.day(date)}</Text>
+          <Text variant="caption" color="quiet">{`${t("steps.about")} ${estimatedKm(steps)} km`}</Text>
         </View>
+        <StepFigure steps={steps} />
       </Row>
       {steps > MAX_DAILY_STEPS && (
         <Banner tone="caution" message={t("steps.history.refused", { limit: MAX_DAILY_STEPS })} />
@@ -27,8 +27,4 @@ export function HistoryDay({ day: { date, steps } }: { day: DaySteps }) {
   );
 }
 
-const styles = StyleSheet.create({
-  day: { paddingVertical: 13, gap: 8 },
-  date: { flexGrow: 1 },
-  steps: { minWidth: "38%", marginLeft: "auto", alignItems: "flex-end" },
-});
+const styles = StyleSheet.create({ day: { paddingVertical: 8, gap: 8 } });
